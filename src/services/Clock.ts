@@ -1,0 +1,9 @@
+import type { BootClockReading } from '../types/time';
+
+export interface Clock {
+  now(): number;
+  /** An IANA identifier such as `Europe/London`. */
+  getTimeZone(): string;
+  uses24HourClock(): boolean;
+  readBootClock(): BootClockReading;
+}

@@ -1,0 +1,3 @@
+export interface SiteViewProps {
+  url: string;
+}

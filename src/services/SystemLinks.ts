@@ -1,0 +1,11 @@
+import type { Unsubscribe } from '../types/subscription';
+
+export interface SystemLinks {
+  /** The URL that started the app, if any. */
+  getInitialUrl(): Promise<string | null>;
+  subscribeToUrls(listener: (url: string) => void): Unsubscribe;
+  /** Opens an http or https URL outside the app. */
+  openWebsite(url: string): Promise<void>;
+  /** Opens the app's page in the Settings app. */
+  openSettings(): Promise<void>;
+}
