@@ -8,3 +8,41 @@ export interface FilterHealthMessage {
   filterKey: FilterKey;
   isWorking: boolean;
 }
+
+/** The routines of the page script, for what CSS cannot do. */
+export type RoutineName =
+  | 'replaceFeed'
+  | 'replacePager'
+  | 'lockPager'
+  | 'detectPager'
+  | 'markConversationRows'
+  | 'styleShadowRoots';
+
+/** One rule of a filter. A filter has several when its parts apply on different routes. */
+export interface FilterPack {
+  version: number;
+  platform: Platform;
+  filterKey: FilterKey;
+  description: string;
+  /** Regular expressions for the whole path, without its trailing slash. */
+  routes: string[];
+  /** Routes on which the pack stays active if it already is, for a page that rewrites its own URL. */
+  retainedRoutes?: string[];
+  css: string;
+  /** A `RoutineName`. Source text would need `eval`, which the sites' content security policies forbid. */
+  script?: string;
+  /** The elements that `script` works on. */
+  scriptSelector?: string;
+  /** What must exist on `routes` once `renderedSelector` matches. */
+  requiredSelector?: string;
+  /** Evidence that the page has rendered and should hold the feature. */
+  renderedSelector?: string;
+}
+
+/** The fields of a pack that are sent to the page. */
+export type PagePack = Omit<FilterPack, 'version' | 'platform' | 'description'>;
+
+export interface PageScriptConfig {
+  hosts: readonly string[];
+  packs: PagePack[];
+}
