@@ -7,6 +7,7 @@ export interface PlanProduct {
 
 export interface Entitlement {
   active: boolean;
+  /** When `active` is false: the end of the last subscription. Absent when the store returned no transaction. */
   expiresAt?: number;
   willRenew?: boolean;
   /** The store reported a refund or revocation, as opposed to returning no transaction. */
