@@ -1,8 +1,7 @@
 import type { Unsubscribe } from '../types/subscription';
 
 export interface SystemLinks {
-  /** The URL that started the app, if any. */
-  getInitialUrl(): Promise<string | null>;
+  /** The first subscriber also receives the URL that started the app, if any. */
   subscribeToUrls(listener: (url: string) => void): Unsubscribe;
   /** Opens an http or https URL outside the app. */
   openWebsite(url: string): Promise<void>;

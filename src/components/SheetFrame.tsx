@@ -1,0 +1,114 @@
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS, RADII, SIZES, SPACING, SPRINGS } from '../constants/theme';
+import { AppText } from './AppText';
+
+const DISMISS_DRAG_DISTANCE = 80;
+
+export interface SheetFrameProps {
+  isOpen: boolean;
+  title: string;
+  message?: string;
+  children: ReactNode;
+  onClose(): void;
+}
+
+/** The scrim and the sliding panel of `Sheet`. */
+export function SheetFrame({ isOpen, title, message, children, onClose }: SheetFrameProps): ReactElement {
+  const { height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(height);
+
+  useEffect(() => {
+    offset.set(withSpring(isOpen ? 0 : height, SPRINGS.sheet));
+  }, [isOpen, height, offset]);
+
+  const dragGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .onUpdate(event => offset.set(Math.max(0, event.translationY)))
+        .onEnd(event => {
+          offset.set(withSpring(0, SPRINGS.sheet));
+          if (event.translationY > DISMISS_DRAG_DISTANCE) {
+            onClose();
+          }
+        }),
+    [offset, onClose],
+  );
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.value / height }));
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      style={[styles.overlay, !isOpen && styles.closingOverlay]}
+      onAccessibilityEscape={onClose}
+    >
+      <Animated.View style={[styles.scrim, scrimStyle]}>
+        <Pressable role="button" aria-label="Dismiss" style={StyleSheet.absoluteFill} onPress={onClose} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.keyboardArea}
+      >
+        <Animated.View style={[styles.panel, panelStyle]}>
+          <GestureDetector gesture={dragGesture}>
+            <View style={styles.header}>
+              <View style={styles.handle} />
+              <AppText variant="sheetTitle" role="heading" align="center" numberOfLines={3}>
+                {title}
+              </AppText>
+            </View>
+          </GestureDetector>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            indicatorStyle="white"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
+          >
+            {message ? (
+              <AppText align="center" style={styles.message}>
+                {message}
+              </AppText>
+            ) : null}
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  closingOverlay: { pointerEvents: 'none' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.scrim },
+  keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    maxHeight: '88%',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: SIZES.border,
+    borderBottomWidth: 0,
+    borderColor: COLORS.cardBorder,
+    backgroundColor: COLORS.sheet,
+  },
+  header: {
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: 12,
+    paddingBottom: SPACING.gapSmall,
+  },
+  handle: { width: 40, height: 4, borderRadius: RADII.round, backgroundColor: COLORS.track },
+  content: { gap: SPACING.card, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gapLarge },
+  message: { marginTop: -SPACING.gapLarge },
+});

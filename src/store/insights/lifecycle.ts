@@ -1,0 +1,3 @@
+import type { FeatureLifecycle } from '../types';
+
+export const insightsLifecycle: FeatureLifecycle = {};

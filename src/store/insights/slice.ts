@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const insightsSlice = createSlice({ name: 'insights', initialState: {}, reducers: {} });

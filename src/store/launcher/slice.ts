@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const launcherSlice = createSlice({ name: 'launcher', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const rulesSlice = createSlice({ name: 'rules', initialState: {}, reducers: {} });

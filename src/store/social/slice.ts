@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const socialSlice = createSlice({ name: 'social', initialState: {}, reducers: {} });
