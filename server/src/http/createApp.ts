@@ -1,5 +1,5 @@
 import express, { type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import type { Logger } from 'pino';
 import type { Config } from '../config.js';
 import type { Database } from '../database/openDatabase.js';
@@ -23,8 +23,10 @@ function createAccessLog(logger: Logger): RequestHandler {
 export function createApp(config: Config, database: Database, logger: Logger): Express {
   const app = express();
   app.set('trust proxy', config.TRUST_PROXY);
-  app.set('etag', false);
-  app.use(helmet());
+  app.disable('etag');
+  app.disable('x-powered-by');
+  // Helmet's other headers govern HTML documents, and this server sends only JSON.
+  app.use(strictTransportSecurity(), xContentTypeOptions());
 
   app.post(
     '/feedback',

@@ -1,7 +1,6 @@
-import { sql } from 'drizzle-orm';
 import type { RequestHandler } from 'express';
+import { createFeedbackWriter } from '../database/createFeedbackWriter.js';
 import type { Database } from '../database/openDatabase.js';
-import { feedback } from '../database/schema.js';
 import { sendError, throwDatabaseUnavailable } from './errors.js';
 import { feedbackRequestSchema } from './schemas.js';
 
@@ -13,16 +12,7 @@ function toStorableText(text: string): string {
 }
 
 export function createFeedbackHandler(database: Database): RequestHandler {
-  const insertFeedback = database
-    .insert(feedback)
-    .values({
-      id: sql.placeholder('id'),
-      message: sql.placeholder('message'),
-      logs: sql.placeholder('logs'),
-      userAgent: sql.placeholder('userAgent'),
-    })
-    .onConflictDoNothing()
-    .prepare('insert_feedback');
+  const writeFeedback = createFeedbackWriter(database);
 
   return async (request, response) => {
     const result = feedbackRequestSchema.safeParse(request.body);
@@ -33,14 +23,12 @@ export function createFeedbackHandler(database: Database): RequestHandler {
       return;
     }
     const { id, message, includeLogs, logs } = result.data;
-    await insertFeedback
-      .execute({
-        id,
-        message: toStorableText(message),
-        logs: includeLogs && logs ? toStorableText(logs) : null,
-        userAgent: request.get('User-Agent')?.slice(0, MAX_USER_AGENT_LENGTH) ?? null,
-      })
-      .catch(throwDatabaseUnavailable);
+    await writeFeedback({
+      id,
+      message: toStorableText(message),
+      logs: includeLogs && logs ? toStorableText(logs) : null,
+      userAgent: request.get('User-Agent')?.slice(0, MAX_USER_AGENT_LENGTH) ?? null,
+    }).catch(throwDatabaseUnavailable);
     response.status(202).json({ id });
   };
 }

@@ -1,23 +1,26 @@
-import { createHmac, randomBytes } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import type { RequestHandler } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { sendError } from './errors.js';
 
-const WINDOW_MS = 60 * 60 * 1000;
+const WINDOW_SECONDS = 60 * 60;
+const IPV4_MAPPED_PREFIX = /^::ffff:(?=\d+\.)/;
 
-/** Counts requests in memory under a keyed hash, so that no client address outlives its request. */
+/** Counts requests in memory under a salted hash, so that no client address outlives its request. */
 export function createRateLimiter(maxRequestCount: number): RequestHandler {
-  const hashKey = randomBytes(32);
+  const salt = randomUUID();
   return rateLimit({
-    windowMs: WINDOW_MS,
+    windowMs: WINDOW_SECONDS * 1000,
     limit: maxRequestCount,
-    standardHeaders: true,
+    standardHeaders: false,
     legacyHeaders: false,
-    keyGenerator: request =>
-      createHmac('sha256', hashKey)
-        .update(ipKeyGenerator(request.ip ?? ''))
-        .digest('base64'),
-    handler: (_request, response) =>
-      sendError(response, { code: 'rate_limited', message: `More than ${maxRequestCount} requests an hour` }),
+    keyGenerator({ ip = '' }) {
+      // ipKeyGenerator groups IPv6 addresses by subnet. Without the prefix, IPv4 skips its costly parser.
+      return hash('sha256', salt + ipKeyGenerator(ip.replace(IPV4_MAPPED_PREFIX, '')));
+    },
+    handler(_request, response) {
+      response.set('Retry-After', String(WINDOW_SECONDS));
+      sendError(response, { code: 'rate_limited', message: `More than ${maxRequestCount} requests an hour` });
+    },
   });
 }
