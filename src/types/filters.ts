@@ -11,12 +11,14 @@ export interface FilterHealthMessage {
 
 /** The routines of the page script, for what CSS cannot do. */
 export type RoutineName =
+  | 'showNote'
   | 'replaceFeed'
-  | 'replacePager'
   | 'lockPager'
   | 'detectPager'
   | 'markConversationRows'
-  | 'styleShadowRoots';
+  | 'markEnclosingBlocks'
+  | 'styleShadowRoots'
+  | 'pauseShadowMedia';
 
 /** One rule of a filter. A filter has several when its parts apply on different routes. */
 export interface FilterPack {
@@ -28,10 +30,12 @@ export interface FilterPack {
   routes: string[];
   /** Routes on which the pack stays active if it already is, for a page that rewrites its own URL. */
   retainedRoutes?: string[];
+  /** A query parameter that turns one of `routes` into a direct link, where the pack does not apply. */
+  excludedParameter?: string;
   css: string;
-  /** A `RoutineName`. Source text would need `eval`, which the sites' content security policies forbid. */
-  script?: string;
-  /** The elements that `script` works on. */
+  /** A name, because source text would need `eval`, which the sites' content security policies forbid. */
+  script?: RoutineName;
+  /** The elements that `script` works on. Defaults to those that `css` hides. */
   scriptSelector?: string;
   /** What must exist on `routes` once `renderedSelector` matches. */
   requiredSelector?: string;

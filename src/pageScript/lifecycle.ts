@@ -1,0 +1,29 @@
+export function onAbort(signal: AbortSignal, cleanUp: () => void): void {
+  signal.addEventListener('abort', cleanUp);
+}
+
+/** Calls `listener` with the receiver after each call of `target[name]`, until `signal` aborts. */
+export function watchMethod<Name extends string, Target extends Record<Name, (...args: never[]) => unknown>>(
+  target: Target,
+  name: Name,
+  listener: (receiver: Target) => void,
+  signal: AbortSignal,
+): void {
+  const original = target[name];
+  const wrapper = new Proxy(original, {
+    apply(method, receiver, args) {
+      const result = Reflect.apply(method, receiver, args);
+      if (!signal.aborted) {
+        listener(receiver);
+      }
+      return result;
+    },
+  });
+  target[name] = wrapper;
+  onAbort(signal, () => {
+    // Restoring `original` would also remove a wrapper that the site has added since.
+    if (target[name] === wrapper) {
+      target[name] = original;
+    }
+  });
+}

@@ -1,0 +1,8 @@
+import { onAbort } from '../lifecycle';
+
+/** Removes `attribute` from the whole document when `signal` aborts. */
+export function clearMarksOnAbort(attribute: string, signal: AbortSignal): void {
+  onAbort(signal, () => {
+    document.querySelectorAll(`[${attribute}]`).forEach(element => element.removeAttribute(attribute));
+  });
+}
