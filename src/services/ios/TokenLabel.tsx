@@ -1,0 +1,4 @@
+import { requireNativeView } from 'expo';
+import type { TokenLabelProps } from '../NativeViews';
+
+export const TokenLabel = requireNativeView<TokenLabelProps>('QuietlineTokenLabel');

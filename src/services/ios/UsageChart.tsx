@@ -1,0 +1,4 @@
+import { requireNativeView } from 'expo';
+import type { UsageChartProps } from '../NativeViews';
+
+export const UsageChart = requireNativeView<UsageChartProps>('QuietlineUsageChart');
