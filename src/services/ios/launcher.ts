@@ -1,12 +1,12 @@
 import { requireNativeModule } from 'expo';
 import type { LaunchResult } from '../../types/launcherFile';
 import type { LauncherService } from '../LauncherService';
+import { type NativeEventSource, subscribeToNativeEvent } from './subscribeToNativeEvent';
 
-interface LauncherModule {
+interface LauncherModule extends NativeEventSource<'onLaunchResult'> {
   saveLauncherFile(json: string): Promise<void>;
   openUrl(url: string, universalLinksOnly: boolean): Promise<boolean>;
   consumeLaunchResult(): Promise<LaunchResult | null>;
-  addListener(event: 'onLaunchResult', listener: () => void): { remove(): void };
 }
 
 const launcherModule = requireNativeModule<LauncherModule>('QuietlineLauncher');
@@ -15,8 +15,5 @@ export const launcher: LauncherService = {
   saveLauncherFile: file => launcherModule.saveLauncherFile(JSON.stringify(file)),
   openUrl: action => launcherModule.openUrl(action.url, action.universalLinksOnly),
   consumeLaunchResult: async () => (await launcherModule.consumeLaunchResult()) ?? null,
-  subscribeToLaunchResults(listener) {
-    const subscription = launcherModule.addListener('onLaunchResult', listener);
-    return () => subscription.remove();
-  },
+  subscribeToLaunchResults: listener => subscribeToNativeEvent(launcherModule, 'onLaunchResult', listener),
 };
