@@ -12,10 +12,10 @@ export const LOCAL_MAIL_SETTINGS = {
 
 const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
-/** Starts the server on loopback, and lets the preview call it. The phone app needs no CORS. */
+/** Starts the server on loopback by default, and lets the preview call it. The phone app needs no CORS. */
 export function startLocalServer(environment: NodeJS.ProcessEnv, logger: Logger): Promise<RunningServer> {
   return startServer(parseConfig({ ...environment, ...LOCAL_MAIL_SETTINGS }), logger, {
-    host: LOOPBACK_HOST,
+    host: environment.DEV_SERVER_HOST || LOOPBACK_HOST,
     wrapApp: app => express().use(cors({ origin: PREVIEW_ORIGIN }), app),
   });
 }

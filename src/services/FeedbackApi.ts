@@ -1,9 +1,6 @@
-export interface FeedbackRequest {
-  id: string;
-  message: string;
-  includeLogs: boolean;
-  logs?: string;
-}
+import type { components } from '../types/feedbackApi.generated';
+
+export type FeedbackRequest = components['schemas']['FeedbackRequest'];
 
 export interface FeedbackApi {
   /** Resolves with the HTTP status code. Rejects on a network error or when `signal` aborts. */
