@@ -32,7 +32,7 @@ export interface PolicyLimit {
   dismissedDate: LocalDate | null;
 }
 
-/** The content of `policy.json` in the App Group. */
+/** What the monitor enforces. The iOS adapter stores it as `policy.json` in the App Group. */
 export interface ProtectionPolicy {
   version: 1;
   /** Nothing is shielded from this instant on. Null in the empty policy. */

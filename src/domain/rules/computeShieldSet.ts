@@ -49,7 +49,7 @@ function uniteSelections(selections: BlockSelection[], exemptTokens: string[]): 
   };
 }
 
-/** Also implemented in ComputeShieldSet.swift; test/contracts/shieldSetVectors.json keeps the two equal. */
+/** Also implemented in ComputeShieldSet.swift; test/contracts/shieldSets.generated.json keeps the two equal. */
 export function computeShieldSet(
   policy: ProtectionPolicy,
   activeGrant: ActiveGrant | null,

@@ -1,21 +1,21 @@
 import type { PolicyBlock, PolicyLimit, ProtectionPolicy, Selection } from '../../types/screenTime';
 
-export interface IndexedSelection {
-  applicationIndexes: number[];
-  categoryIndexes: number[];
+export interface MaskedSelection {
+  applicationMask: string;
+  categoryMask: string;
   blocksEverythingElse: boolean;
 }
 
-type WithIndexedSelection<Rule> = Omit<Rule, 'selection'> & { selection: IndexedSelection };
+type WithMaskedSelection<Rule> = Omit<Rule, 'selection'> & { selection: MaskedSelection };
 
 /** The content of `policy.json`, which PolicyFile.swift reads. */
 export interface PolicyFile extends Pick<ProtectionPolicy, 'version' | 'enforcementEndsAt'> {
-  /** Sorted and distinct. */
+  /** Sorted and distinct. A mask has `1` at the index of each token that it includes. */
   tokens: string[];
-  alwaysAvailableIndexes: number[];
-  blocks: WithIndexedSelection<PolicyBlock>[];
-  limits: WithIndexedSelection<PolicyLimit>[];
-  focus: { endsAt: number; selection: IndexedSelection } | null;
+  alwaysAvailableMask: string;
+  blocks: WithMaskedSelection<PolicyBlock>[];
+  limits: WithMaskedSelection<PolicyLimit>[];
+  focus: { endsAt: number; selection: MaskedSelection } | null;
 }
 
 /** Stores each token once. Tokens are long and rules share them, while the monitor has 6 MB of memory. */
@@ -26,16 +26,18 @@ export function encodePolicyFile(policy: ProtectionPolicy): PolicyFile {
     ...selection.categoryTokens,
   ]);
   const tokens = [...new Set([...alwaysAvailableTokens, ...ruleTokens])].sort();
-  const indexesByToken = new Map(tokens.map((token, index) => [token, index]));
-  const getIndexes = (subset: string[]) => subset.flatMap(token => indexesByToken.get(token) ?? []);
+  const createMask = (subset: string[]) => {
+    const includedTokens = new Set(subset);
+    return tokens.map(token => (includedTokens.has(token) ? '1' : '0')).join('');
+  };
 
-  function indexSelection<Rule extends { selection: Selection & { blocksEverythingElse?: boolean } }>(
+  function maskSelection<Rule extends { selection: Selection & { blocksEverythingElse?: boolean } }>(
     rule: Rule,
-  ): WithIndexedSelection<Rule> {
+  ): WithMaskedSelection<Rule> {
     const { applicationTokens, categoryTokens, blocksEverythingElse = false } = rule.selection;
     const selection = {
-      applicationIndexes: getIndexes(applicationTokens),
-      categoryIndexes: getIndexes(categoryTokens),
+      applicationMask: createMask(applicationTokens),
+      categoryMask: createMask(categoryTokens),
       blocksEverythingElse,
     };
     return { ...rule, selection };
@@ -45,9 +47,9 @@ export function encodePolicyFile(policy: ProtectionPolicy): PolicyFile {
     version,
     enforcementEndsAt,
     tokens,
-    alwaysAvailableIndexes: getIndexes(alwaysAvailableTokens),
-    blocks: blocks.map(indexSelection),
-    limits: limits.map(indexSelection),
-    focus: focus && indexSelection(focus),
+    alwaysAvailableMask: createMask(alwaysAvailableTokens),
+    blocks: blocks.map(maskSelection),
+    limits: limits.map(maskSelection),
+    focus: focus && maskSelection(focus),
   };
 }

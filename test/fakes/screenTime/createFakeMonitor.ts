@@ -69,11 +69,9 @@ export function createFakeMonitor(storage: FakeStorage, clock: FakeClock, isAuth
       localDate: getLocalDate(occurredAt, clock.getTimeZone()),
       thresholdMinutes: minutes ?? limit.minutes,
     };
-    const id = [
-      type,
-      ...Object.values(threshold),
-      type === 'thresholdReached' ? limit.minutes : occurredAt,
-    ].join('_');
+    const thresholdName = `${limitId}_${limit.selectionRevision}_${threshold.thresholdMinutes}`;
+    const idSuffix = type === 'thresholdReached' ? limit.minutes : occurredAt;
+    const id = `${type}_${thresholdName}_${threshold.localDate}_${idSuffix}`;
     const event: MonitorEvent =
       type === 'thresholdReached'
         ? { id, type, occurredAt, threshold, limitMinutes: limit.minutes }
