@@ -2,9 +2,9 @@ import type { PolicyBlock } from '../../types/screenTime';
 import type { LocalDate, LocalDateTime } from '../../types/time';
 import { addLocalDays, getInstantAt, getLocalDateTime, getWeekday } from '../../utils/localTime';
 
-export type BlockWindow = Pick<PolicyBlock, 'days' | 'startMinute' | 'endMinute'>;
+type BlockWindow = Pick<PolicyBlock, 'days' | 'startMinute' | 'endMinute'>;
 
-export interface BlockOccurrence {
+interface BlockOccurrence {
   startsAt: number;
   endsAt: number;
 }
