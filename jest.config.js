@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@reduxjs',
   'lucide-react-native',
   'immer',
+  'plist',
   'react-redux',
   'standard-navigation',
   'uuid',

@@ -46,11 +46,11 @@ export class PreviewPage {
 
   /** Runs `callback` in the page, so it can use `argument` but no other variable of the test. */
   async useServices<Result, Argument>(
-    callback: (services: PreviewServices, argument: Argument) => Result,
+    callback: (services: PreviewServices, argument: Argument) => Result | Promise<Result>,
     argument?: Argument,
-  ): Promise<Awaited<Result>> {
+  ): Promise<Result> {
     const services = await this.page.evaluateHandle(() => window.preview.services);
-    return services.evaluate(callback, argument);
+    return services.evaluate(callback as never, argument);
   }
 
   getByRole(role: Role, name: string | RegExp) {
@@ -71,6 +71,6 @@ export class PreviewPage {
 
   private async loadPage(path: string) {
     await this.page.goto(path);
-    await this.page.waitForFunction(() => 'preview' in window, undefined, { timeout: 90_000 });
+    await this.page.waitForFunction(() => 'preview' in window, undefined, { timeout: 40_000 });
   }
 }
