@@ -1,3 +1,10 @@
+import { FeedbackListScreen } from '../../screens/feedback/FeedbackListScreen';
+import { FeedbackScreen } from '../../screens/feedback/FeedbackScreen';
+import { LegalScreen } from '../../screens/settings/LegalScreen';
 import type { ScreenDefinitions } from '../ScreenDefinitions';
 
-export const settingsScreens: ScreenDefinitions = {};
+export const settingsScreens: ScreenDefinitions = {
+  Feedback: { getComponent: () => FeedbackScreen },
+  FeedbackList: { getComponent: () => FeedbackListScreen },
+  Legal: { getComponent: () => LegalScreen },
+};

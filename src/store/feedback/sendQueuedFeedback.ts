@@ -17,7 +17,10 @@ async function sendFeedback(
   stopSignal.addEventListener('abort', abortRequest);
   try {
     const logs = (await database.runTransaction(sql => readFeedbackLogs(sql, id))) ?? undefined;
-    const httpStatus = await services.feedbackApi.send({ id, message, includeLogs, logs }, abortController.signal);
+    const httpStatus = await services.feedbackApi.send(
+      { id, message, includeLogs, logs },
+      abortController.signal,
+    );
     const status = getStatusForResponse(httpStatus);
     if (status !== 'sent') {
       services.eventLog.write('sendFeedbackFailed', `HTTP_${httpStatus}`);
