@@ -1,3 +1,8 @@
+import { HomeScreenGuideScreen } from '../../screens/guides/HomeScreenGuideScreen';
+import { WidgetGuideScreen } from '../../screens/guides/WidgetGuideScreen';
 import type { ScreenDefinitions } from '../ScreenDefinitions';
 
-export const homeScreens: ScreenDefinitions = {};
+export const homeScreens: ScreenDefinitions = {
+  WidgetGuide: { getComponent: () => WidgetGuideScreen },
+  HomeScreenGuide: { getComponent: () => HomeScreenGuideScreen },
+};
