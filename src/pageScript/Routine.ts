@@ -15,4 +15,4 @@ export interface RoutineContext {
 /** Receives the whole document first, then the added subtrees after each change of the DOM. */
 export type ElementListener = (addedElements: Element[]) => void;
 
-export type Routine = (context: RoutineContext) => ElementListener;
+export type Routine = (context: RoutineContext) => ElementListener | void;

@@ -1,12 +1,11 @@
 import type { PagePack, RoutineName } from '../types/filters';
-import { onAbort } from './lifecycle';
-import type { ElementListener, Routine, RoutineContext } from './Routine';
+import type { Routine, RoutineContext } from './Routine';
 import { markConversationRows } from './routines/conversationRows';
 import { markEnclosingBlocks } from './routines/enclosingBlocks';
 import { replaceFeed, showNote } from './routines/notes';
 import { detectPager, lockPager } from './routines/pagers';
 import { pauseShadowMedia, styleShadowRoots } from './routines/shadowRoots';
-import { adoptSheet, getHiddenSelector, removeSheet } from './styleSheets';
+import { getHiddenSelector } from './styleSheets';
 
 const ROUTINES: Record<RoutineName, Routine> = {
   showNote,
@@ -21,6 +20,7 @@ const ROUTINES: Record<RoutineName, Routine> = {
 
 export interface ActivePack {
   pack: PagePack;
+  sheet: CSSStyleSheet;
   healthRoots: Set<ParentNode>;
   /** True if the CSS is invalid or the routine has thrown. */
   hasFailed(): boolean;
@@ -28,7 +28,7 @@ export interface ActivePack {
   update(getAddedElements: () => Element[]): void;
 }
 
-/** Applies `pack` until `signal` aborts. An error stops this pack's routine and nothing else. */
+/** Parses the pack's CSS and runs its routine until `signal` aborts. An error stops this pack's routine and nothing else. */
 export function activatePack(
   pack: PagePack,
   silence: RoutineContext['silence'],
@@ -36,32 +36,35 @@ export function activatePack(
 ): ActivePack {
   const sheet = new CSSStyleSheet();
   sheet.replaceSync(pack.css);
-  onAbort(signal, () => removeSheet(document, sheet));
 
   const healthRoots = new Set<ParentNode>([document]);
   let hasFailed = pack.css !== '' && sheet.cssRules.length === 0;
   let hiddenSelector: string | undefined;
-  let listener: ElementListener | undefined;
+  let listener: ReturnType<Routine>;
   const readHiddenSelector = (): string => (hiddenSelector ??= getHiddenSelector(sheet));
+
+  function runGuarded(step: () => void): void {
+    try {
+      step();
+    } catch {
+      hasFailed = true;
+      listener = undefined;
+    }
+  }
+
+  runGuarded(() => {
+    if (pack.script) {
+      const { filterKey, scriptSelector: selector = readHiddenSelector() } = pack;
+      listener = ROUTINES[pack.script]({ filterKey, selector, sheet, healthRoots, silence, signal });
+    }
+  });
 
   return {
     pack,
+    sheet,
     healthRoots,
     hasFailed: () => hasFailed,
     hides: element => readHiddenSelector() !== '' && element.closest(readHiddenSelector()) !== null,
-    update(getAddedElements) {
-      // Repeated because a site can replace the list of adopted sheets.
-      adoptSheet(document, sheet);
-      if (!pack.script || hasFailed) {
-        return;
-      }
-      try {
-        const { filterKey, scriptSelector: selector = readHiddenSelector() } = pack;
-        listener ??= ROUTINES[pack.script]({ filterKey, selector, sheet, healthRoots, silence, signal });
-        listener(getAddedElements());
-      } catch {
-        hasFailed = true;
-      }
-    },
+    update: getAddedElements => runGuarded(() => listener?.(getAddedElements())),
   };
 }

@@ -1,13 +1,15 @@
 // Constructed style sheets need no <head>, and a content security policy does not apply to them.
 
-export function adoptSheet(root: DocumentOrShadowRoot, sheet: CSSStyleSheet): void {
-  if (!root.adoptedStyleSheets.includes(sheet)) {
-    root.adoptedStyleSheets = [...root.adoptedStyleSheets, sheet];
+export function adoptSheets(root: DocumentOrShadowRoot, sheets: CSSStyleSheet[]): void {
+  const adoptedSheets = [...root.adoptedStyleSheets];
+  const missingSheets = sheets.filter(sheet => !adoptedSheets.includes(sheet));
+  if (missingSheets.length > 0) {
+    root.adoptedStyleSheets = [...adoptedSheets, ...missingSheets];
   }
 }
 
-export function removeSheet(root: DocumentOrShadowRoot, sheet: CSSStyleSheet): void {
-  root.adoptedStyleSheets = root.adoptedStyleSheets.filter(adoptedSheet => adoptedSheet !== sheet);
+export function removeSheets(root: DocumentOrShadowRoot, sheets: CSSStyleSheet[]): void {
+  root.adoptedStyleSheets = root.adoptedStyleSheets.filter(sheet => !sheets.includes(sheet));
 }
 
 /** A selector for everything that `sheet` sets to `display: none`, or "" if there is nothing. */

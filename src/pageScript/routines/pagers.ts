@@ -10,11 +10,9 @@ const ITEM_HEIGHT_TOLERANCE = 0.15;
 const PAGER_HEIGHT_TOLERANCE = 0.3;
 
 /** Stops the matches of `selector` from moving to the next clip, whether the browser or the site scrolls them. */
-export function lockPager({ selector, sheet, signal }: RoutineContext): ElementListener {
+export function lockPager({ selector, sheet, signal }: RoutineContext): void {
   sheet.insertRule(`${selector}{overflow-y:hidden!important;touch-action:pan-x pinch-zoom!important}`);
   blockVerticalSwipes(selector, signal);
-  // The rule and the listeners already cover elements that are added later.
-  return () => {};
 }
 
 function hasHeight(element: Element | null, height: number, tolerance: number): boolean {

@@ -1,7 +1,7 @@
 import { onAbort, watchMethod } from '../lifecycle';
 import { findMatches } from '../mutations';
 import type { ElementListener, RoutineContext } from '../Routine';
-import { adoptSheet, removeSheet } from '../styleSheets';
+import { adoptSheets, removeSheets } from '../styleSheets';
 
 /** Calls `onRoot` at least once for every open shadow root, after its component has set its own styles. */
 function watchShadowRoots(onRoot: (root: ShadowRoot) => void, signal: AbortSignal): ElementListener {
@@ -28,11 +28,11 @@ function watchShadowRoots(onRoot: (root: ShadowRoot) => void, signal: AbortSigna
 export function styleShadowRoots({ selector, sheet, healthRoots, signal }: RoutineContext): ElementListener {
   const styledRoots = new Set<ShadowRoot>();
   healthRoots.clear();
-  onAbort(signal, () => styledRoots.forEach(root => removeSheet(root, sheet)));
+  onAbort(signal, () => styledRoots.forEach(root => removeSheets(root, [sheet])));
 
   return watchShadowRoots(root => {
     if (root.host.matches(selector)) {
-      adoptSheet(root, sheet);
+      adoptSheets(root, [sheet]);
       styledRoots.add(root);
       healthRoots.add(root);
     }

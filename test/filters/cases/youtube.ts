@@ -1,0 +1,75 @@
+import { FILTER_KEYS } from '../../../src/domain/social/filterPacks';
+import type { FixtureCase } from './FixtureCase';
+
+export const YOUTUBE_CASES: FixtureCase[] = [
+  {
+    title: 'Acceptance check 10: the comments filter hides the comment sections',
+    fixture: 'youtube-watch',
+    routes: ['/watch?v=1'],
+    filterKeys: ['comments'],
+    hidden: ['#comments', 'ytm-comments-entry-point-header-renderer', '.engagement-panel-comments-section'],
+    visible: ['#movie_player', '#title', '#transcript', '[section-identifier]', 'like-button-view-model'],
+  },
+  {
+    title: 'feed hides Home and keeps search and the tabs',
+    fixture: 'youtube-grid',
+    routes: ['/', '/?ra=m'],
+    filterKeys: ['feed'],
+    hidden: ['#rows'],
+    visible: ['yt-searchbox', 'ytm-browse', 'ytm-pivot-bar-item-renderer'],
+  },
+  {
+    title: 'subscriptions and channels keep their videos',
+    fixture: 'youtube-grid',
+    routes: ['/feed/subscriptions', '/@workshop/videos'],
+    filterKeys: FILTER_KEYS,
+    hidden: ['#shorts-shelf'],
+    visible: ['.video', 'yt-searchbox'],
+  },
+  {
+    title: 'shortVideo hides the tab and shelves, and keeps a mixed shelf',
+    fixture: 'youtube-grid',
+    routes: ['/'],
+    filterKeys: ['shortVideo'],
+    hidden: ['#shorts-tab', '#shorts-shelf', '#shorts-cell', 'ytm-shorts-lockup-view-model'],
+    visible: ['.video', '#home-tab', '#subscriptions-tab'],
+  },
+  {
+    title: 'shortVideo hides each shelf kind and single Shorts in search',
+    fixture: 'youtube-search',
+    routes: ['/results?search_query=chair'],
+    filterKeys: ['shortVideo'],
+    hidden: [
+      '#grid-shelf',
+      'ytm-reel-shelf-renderer',
+      'ytm-shorts-lockup-view-model',
+      '#linked-short',
+      '#badged-short',
+    ],
+    visible: ['#result', '#video-shelf', 'lazy-list', 'yt-searchbox'],
+  },
+  {
+    title: 'recommendations hides related videos and the countdown',
+    fixture: 'youtube-watch',
+    routes: ['/watch?v=1'],
+    filterKeys: ['recommendations'],
+    hidden: ['[section-identifier]', '.related-items-container', '[data-has-timer-countdown]'],
+    visible: ['#movie_player', '#title', '#comments'],
+  },
+  {
+    title: 'likeCounts hides the count in all three layouts',
+    fixture: 'youtube-watch',
+    routes: ['/watch?v=1'],
+    filterKeys: ['likeCounts'],
+    hidden: ['like-button-view-model span', '.slim-video-information-like-count', '#subtitle-likes'],
+    visible: ['like-button-view-model button', '#share', '#channel', '#views'],
+  },
+  {
+    title: 'a linked Short stays, without its like count',
+    fixture: 'youtube-short',
+    routes: ['/shorts/a1'],
+    filterKeys: FILTER_KEYS,
+    hidden: ['#likes'],
+    visible: ['video', '#share'],
+  },
+];
