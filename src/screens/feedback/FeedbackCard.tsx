@@ -11,7 +11,7 @@ import { useFormatTime } from '../../hooks/useFormatTime';
 import { useServices } from '../../hooks/useServices';
 import { retryFeedback } from '../../store/feedback/commands';
 import type { RootState } from '../../store/types';
-import type { Feedback } from '../../types/feedback';
+import type { Feedback, FeedbackStatus } from '../../types/feedback';
 import { formatLocalDate } from '../../utils/formatTime';
 import { getLocalDate } from '../../utils/localTime';
 
@@ -29,14 +29,14 @@ const DELIVERY_STATES = {
   failed: { explanation: 'It wasn’t accepted. Wait a while, then try again.', canRetry: true },
 };
 
-function selectDeliveryState(state: RootState, { id, status }: Feedback): keyof typeof DELIVERY_STATES {
+function selectDeliveryState(state: RootState, status: FeedbackStatus): keyof typeof DELIVERY_STATES {
   if (status !== 'queued') {
     return status;
   }
   if (!state.app.isConnected) {
     return 'offline';
   }
-  return state.feedback.sendingId === id ? 'sending' : 'retrying';
+  return state.feedback.isSending ? 'sending' : 'retrying';
 }
 
 interface FeedbackCardProps {
@@ -48,7 +48,7 @@ export function FeedbackCard({ feedback }: FeedbackCardProps): ReactElement {
   const { clock } = useServices();
   const formatTime = useFormatTime();
   const { explanation, canRetry } =
-    DELIVERY_STATES[useAppSelector(state => selectDeliveryState(state, feedback))];
+    DELIVERY_STATES[useAppSelector(state => selectDeliveryState(state, feedback.status))];
   const date = formatLocalDate(getLocalDate(feedback.createdAt, clock.getTimeZone()), 'd MMM yyyy');
 
   return (

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextField } from '../../components/TextField';
 import { feedbackSchema, MAX_MESSAGE_LENGTH } from '../../domain/feedback/feedbackSchema';
+import { getFilterText } from '../../domain/social/filterTexts';
 import { SITES } from '../../domain/social/sites';
 import { getFieldErrors } from '../../domain/validation';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
@@ -22,8 +23,8 @@ function getInitialMessage(filter: RouteParams['Feedback']): string {
   if (!filter) {
     return '';
   }
-  const filterName = filter.filterKey;
-  return `The ${filterName} filter on ${SITES[filter.platform].name} isn’t working for me. `;
+  const filterName = getFilterText(filter.platform, filter.filterKey).name;
+  return `The “${filterName}” filter on ${SITES[filter.platform].name} isn’t working for me. `;
 }
 
 export function FeedbackScreen({ navigation, route }: ScreenProps<'Feedback'>): ReactElement {

@@ -23,12 +23,17 @@ export const feedbackLifecycle: FeatureLifecycle = {
     context.startListening({
       predicate: (action, state, previousState) =>
         isSendTrigger(action) || (state.app.isConnected && !previousState.app.isConnected),
-      async effect(_action, { cancelActiveListeners, delay, getState }) {
+      async effect(_action, { cancelActiveListeners, delay, getState, signal }) {
         // A new trigger restarts the backoff. It waits for a request in progress instead of aborting it.
         cancelActiveListeners();
-        const canSend = () => getState().app.isConnected && selectFeedbackCount(getState(), 'queued') > 0;
+        const canSend = () =>
+          !signal.aborted && getState().app.isConnected && selectFeedbackCount(getState(), 'queued') > 0;
         for (let retryIndex = 0; canSend(); retryIndex += 1) {
-          await enqueueAttempt(() => sendQueuedFeedback(context, stopController.signal));
+          await enqueueAttempt(async () => {
+            if (canSend()) {
+              await sendQueuedFeedback(context, stopController.signal);
+            }
+          });
           if (canSend()) {
             await delay(getRetryDelayMs(retryIndex));
           }

@@ -4,7 +4,7 @@ import type { Feedback, FeedbackStatus } from '../../types/feedback';
 import { getErrorCode } from '../../utils/getErrorCode';
 import type { StoreContext } from '../types';
 import { recordFeedbackStatus } from './commands';
-import { feedbackRequestEnded, feedbackRequestStarted } from './slice';
+import { sendingEnded, sendingStarted } from './slice';
 
 async function sendFeedback(
   { database, services }: StoreContext,
@@ -41,15 +41,15 @@ async function sendFeedback(
 export async function sendQueuedFeedback(context: StoreContext, stopSignal: AbortSignal): Promise<void> {
   const { dispatch, getState } = context;
   const queuedItems = getState().feedback.items.filter(item => item.status === 'queued');
+  dispatch(sendingStarted());
   for (const feedback of queuedItems.reverse()) {
     if (stopSignal.aborted || !getState().app.isConnected) {
-      return;
+      break;
     }
-    dispatch(feedbackRequestStarted(feedback.id));
     const status = await sendFeedback(context, feedback, stopSignal);
     if (status !== 'queued') {
       await dispatch(recordFeedbackStatus(feedback.id, status));
     }
-    dispatch(feedbackRequestEnded());
   }
+  dispatch(sendingEnded());
 }

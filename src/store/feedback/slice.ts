@@ -5,11 +5,10 @@ import type { Feedback } from '../../types/feedback';
 interface FeedbackState {
   /** Newest first. */
   items: Feedback[];
-  /** The item whose request is in progress. */
-  sendingId: string | null;
+  isSending: boolean;
 }
 
-const initialState: FeedbackState = { items: [], sendingId: null };
+const initialState: FeedbackState = { items: [], isSending: false };
 
 export const feedbackSlice = createSlice({
   name: 'feedback',
@@ -24,19 +23,14 @@ export const feedbackSlice = createSlice({
     feedbackStatusChanged(state, { payload }: PayloadAction<FeedbackStatusChange>) {
       state.items = state.items.map(item => (item.id === payload.id ? { ...item, ...payload } : item));
     },
-    feedbackRequestStarted(state, action: PayloadAction<string>) {
-      state.sendingId = action.payload;
+    sendingStarted(state) {
+      state.isSending = true;
     },
-    feedbackRequestEnded(state) {
-      state.sendingId = null;
+    sendingEnded(state) {
+      state.isSending = false;
     },
   },
 });
 
-export const {
-  feedbackLoaded,
-  feedbackAdded,
-  feedbackStatusChanged,
-  feedbackRequestStarted,
-  feedbackRequestEnded,
-} = feedbackSlice.actions;
+export const { feedbackLoaded, feedbackAdded, feedbackStatusChanged, sendingStarted, sendingEnded } =
+  feedbackSlice.actions;
