@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { FailureScreen } from './components/FailureScreen';
+import { FailureScreen, type Failure } from './components/FailureScreen';
 import { COLORS } from './constants/theme';
 import { DatabaseTooNewError } from './database/openDatabase';
 import { FontScaleContext } from './hooks/useFontScale';
@@ -11,10 +11,18 @@ import { useRunningApp } from './hooks/useRunningApp';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
+import { ResetIncompleteError } from './store/reset/finishPendingReset';
 import { getErrorCode } from './utils/getErrorCode';
 
 interface AppProps {
   services: Services;
+}
+
+function classifyStartupError(error: unknown): Failure {
+  if (error instanceof DatabaseTooNewError) {
+    return 'databaseTooNew';
+  }
+  return error instanceof ResetIncompleteError ? 'resetIncomplete' : 'startup';
 }
 
 /** The entry point supplies the services and the safe-area context. */
@@ -28,10 +36,7 @@ export function App({ services }: AppProps): ReactElement {
       <FontScaleContext value={fontScale}>
         <GestureHandlerRootView style={styles.root}>
           {startup.status === 'failed' && (
-            <FailureScreen
-              failure={startup.error instanceof DatabaseTooNewError ? 'databaseTooNew' : 'startup'}
-              onRestart={restart}
-            />
+            <FailureScreen failure={classifyStartupError(startup.error)} onRestart={restart} />
           )}
           {startup.status === 'running' && (
             <ErrorBoundary

@@ -4,8 +4,8 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'build/ios';
 const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/main.jsbundle`;
-const SOURCE_MAP_PATH = `${OUTPUT_DIRECTORY}/main.map`;
-const BYTECODE_PATH = `${OUTPUT_DIRECTORY}/main.hbc`;
+const SOURCE_MAP_PATH = `${BUNDLE_PATH}.map`;
+const BYTECODE_PATH = `${BUNDLE_PATH}.hbc`;
 const MAX_BYTECODE_BYTES = 5_000_000;
 const PREVIEW_SOURCE_PATTERN = /^(dev|test)\/|node_modules\/react-native-web\//;
 
@@ -24,12 +24,17 @@ function buildBundle(): void {
   });
 }
 
+/** Uses the flags of the Xcode release build, where `SOURCEMAP_FILE` moves debug information to a source map. */
 function compileBytecode(): void {
   const binaryDirectory = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
   const compilerPath = path.join('node_modules/hermes-compiler/hermesc', binaryDirectory, 'hermesc');
-  execFileSync(compilerPath, ['-O', '-w', '-emit-binary', '-out', BYTECODE_PATH, BUNDLE_PATH], {
-    stdio: 'inherit',
-  });
+  execFileSync(
+    compilerPath,
+    ['-O', '-w', '-emit-binary', '-output-source-map', '-out', BYTECODE_PATH, BUNDLE_PATH],
+    {
+      stdio: 'inherit',
+    },
+  );
 }
 
 function checkSources(): void {

@@ -21,6 +21,12 @@ const FAILURES = {
       'Nothing has been overwritten. Check that your iPhone has free storage, or restart it, then try again.',
     buttonLabel: 'Try again',
   },
+  resetIncomplete: {
+    icon: Database,
+    title: 'The reset didn’t finish',
+    message: 'Check that your iPhone has free storage, then try again to finish erasing your data.',
+    buttonLabel: 'Try again',
+  },
   render: {
     icon: TriangleAlert,
     title: 'Something went wrong',
@@ -29,8 +35,10 @@ const FAILURES = {
   },
 };
 
+export type Failure = keyof typeof FAILURES;
+
 interface FailureScreenProps {
-  failure: keyof typeof FAILURES;
+  failure: Failure;
   onRestart(): void;
 }
 

@@ -2,10 +2,12 @@ import { createFakePlanService, type FakePlanService } from '../../dev/FakePlanS
 import type { AppActivity } from '../../src/services/AppActivity';
 import type { DeviceInfo } from '../../src/services/DeviceInfo';
 import type { Services } from '../../src/services/Services';
+import { createEventLog } from '../../src/services/shared/eventLog';
 import type { SystemLinks } from '../../src/services/SystemLinks';
 import { createEmitter } from './createEmitter';
 import type { FakeClock } from './FakeClock';
 import { createFakeLauncherService, type FakeLauncherService } from './FakeLauncherService';
+import { createFakeLogFile } from './FakeLogFile';
 import { createFakeNetworkStatus, type FakeNetworkStatus } from './FakeNetworkStatus';
 import { createFakeNotificationService, type FakeNotificationService } from './FakeNotificationService';
 import { createFakeScreenTimeService, type FakeScreenTimeService } from './FakeScreenTimeService';
@@ -67,12 +69,7 @@ export function createFakePlatform(storage: FakeStorage, clock: FakeClock): Fake
         fontScale = newFontScale;
       },
     },
-    eventLog: {
-      write: (eventName, errorCode = '') =>
-        storage.setItem('eventLog', `${storage.getItem('eventLog') ?? ''}${eventName} ${errorCode}\n`),
-      read: async () => storage.getItem('eventLog') ?? '',
-      clear: async () => storage.setItem('eventLog', ''),
-    },
+    eventLog: createEventLog(createFakeLogFile(storage), clock),
     haptics: {
       playSelection: () => calls.haptics.push('selection'),
       playImpact: () => calls.haptics.push('impact'),
