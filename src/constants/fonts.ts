@@ -39,3 +39,8 @@ export const LAUNCHER_FONTS = {
   plexMono: describeBundledFont('Plex Mono', 'IBMPlexMono-Regular'),
   atkinson: describeBundledFont('Atkinson', 'AtkinsonHyperlegible-Regular'),
 } satisfies Record<string, LauncherFont>;
+
+/** An unknown `fontName` gets the system font. */
+export function getLauncherFont(fontName: string): LauncherFont {
+  return (LAUNCHER_FONTS as Record<string, LauncherFont>)[fontName] ?? LAUNCHER_FONTS.system;
+}

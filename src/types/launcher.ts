@@ -13,11 +13,14 @@ export interface LauncherEntry {
   createdAt: number;
 }
 
+export type EntryTarget = Pick<LauncherEntry, 'targetType' | 'target'>;
+
+/** An entry that is not stored yet. */
+export type EntryDraft = EntryTarget & Pick<LauncherEntry, 'label' | 'needsSetup'>;
+
 export type Alignment = 'left' | 'center' | 'right';
 
-export interface Design {
-  id: string;
-  name: string;
+export interface DesignStyle {
   /** A key of `LAUNCHER_FONTS`. */
   fontName: string;
   fontSize: number;
@@ -28,13 +31,40 @@ export interface Design {
   /** `#rrggbb`. */
   backgroundColor: string;
   showsDate: boolean;
+}
+
+export interface DesignDraft extends DesignStyle {
+  name: string;
+  /** Which entries the design shows. Their order is always that of `position`. */
   entryIds: string[];
+}
+
+export interface Design extends DesignDraft {
+  id: string;
   updatedAt: number;
+}
+
+export interface LauncherData {
+  /** Sorted by `position`. */
+  entries: LauncherEntry[];
+  /** Oldest first. */
+  designs: Design[];
+}
+
+export interface CatalogApp {
+  /** Stored in entries, so it never changes. */
+  id: string;
+  name: string;
+  /** Null for Quietline's own screens, and for apps that only a shortcut can open. */
+  url: string | null;
+  aliases?: string[];
 }
 
 export type LauncherRouteParams = {
   LauncherEditor: { designId?: string } | undefined;
-  DesignEditor: { designId?: string } | undefined;
+  Catalog: { designId: string };
+  /** Without `designId` it edits the design shown on Home; `isNew` starts a new design from that one. */
+  DesignEditor: { designId?: string; isNew?: boolean } | undefined;
   Designs: undefined;
   /** The pause before an entry opens. */
   EntryPause: { entryId: string };

@@ -1,3 +1,15 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { LauncherData } from '../../types/launcher';
 
-export const launcherSlice = createSlice({ name: 'launcher', initialState: {}, reducers: {} });
+const initialState: LauncherData = { entries: [], designs: [] };
+
+export const launcherSlice = createSlice({
+  name: 'launcher',
+  initialState,
+  reducers: {
+    launcherLoaded: (_state, action: PayloadAction<LauncherData>) => action.payload,
+    launcherSaved: (_state, action: PayloadAction<LauncherData>) => action.payload,
+  },
+});
+
+export const { launcherLoaded, launcherSaved } = launcherSlice.actions;

@@ -1,0 +1,70 @@
+import { MAX_ENTRY_COUNT } from '../../constants/launcher';
+import {
+  attachEntry,
+  createEntry,
+  detachEntries,
+  hasSameTarget,
+  sortEntries,
+  updateEntry,
+} from '../../domain/launcher/entries';
+import type { EntryDraft, LauncherEntry } from '../../types/launcher';
+import { toastRequested } from '../app/slice';
+import { defineCommand } from '../defineCommand';
+import type { StoreContext } from '../types';
+import { saveLauncher } from './saveLauncher';
+
+export const ENTRY_LIMIT_MESSAGE = `Your launcher holds up to ${MAX_ENTRY_COUNT} apps. Remove one to add another.`;
+
+function saveEntryChanges(context: StoreContext, entryId: string, changes: Partial<LauncherEntry>) {
+  return saveLauncher(context, updateEntry(context.getState().launcher, entryId, changes));
+}
+
+/** Reuses a stored entry with the same target, so that designs share its label and its setup. */
+async function saveEntryInDesign(context: StoreContext, designId: string, entry: LauncherEntry) {
+  const { launcher } = context.getState();
+  const storedEntry = launcher.entries.find(other => other.id === entry.id || hasSameTarget(other, entry));
+  const data = attachEntry(launcher, designId, storedEntry ?? entry);
+  if (data.entries.length > MAX_ENTRY_COUNT) {
+    context.dispatch(toastRequested(ENTRY_LIMIT_MESSAGE));
+    return { status: 'limitReached' } as const;
+  }
+  return saveLauncher(context, data);
+}
+
+export const addEntry = defineCommand('addEntry', (context, designId: string, draft: EntryDraft) => {
+  const { generateId, clock } = context.services;
+  return saveEntryInDesign(context, designId, createEntry(draft, generateId(), clock.now()));
+});
+
+export const removeEntry = defineCommand('removeEntry', (context, designId: string, entryId: string) =>
+  saveLauncher(context, detachEntries(context.getState().launcher, designId, [entryId])),
+);
+
+/** Undoes `removeEntry`. */
+export const restoreEntry = defineCommand('restoreEntry', saveEntryInDesign);
+
+export const reorderEntries = defineCommand('reorderEntries', (context, orderedIds: string[]) =>
+  saveLauncher(context, sortEntries(context.getState().launcher, orderedIds)),
+);
+
+export const renameEntry = defineCommand('renameEntry', (context, entryId: string, label: string) =>
+  saveEntryChanges(context, entryId, { label: label.trim() }),
+);
+
+export const setEntryDelay = defineCommand(
+  'setEntryDelay',
+  (context, entryId: string, launchDelaySeconds: number) =>
+    saveEntryChanges(context, entryId, { launchDelaySeconds }),
+);
+
+export const setEntryNeedsSetup = defineCommand(
+  'setEntryNeedsSetup',
+  (context, entryId: string, needsSetup: boolean) => saveEntryChanges(context, entryId, { needsSetup }),
+);
+
+/** Makes the entry run the named shortcut. `needsSetup` stays as it is until a test succeeds. */
+export const setEntryShortcut = defineCommand(
+  'setEntryShortcut',
+  (context, entryId: string, shortcutName: string) =>
+    saveEntryChanges(context, entryId, { targetType: 'shortcut', target: shortcutName.trim() }),
+);

@@ -1,0 +1,23 @@
+import { getErrorCode } from '../../utils/getErrorCode';
+import type { AppThunk } from '../types';
+import { handleOpenFailure, openEntry, recordOpenResult } from './openEntry';
+
+/** Finishes the latest widget tap, which the scene delegate has already handled as far as it can. */
+export function importLaunchResult(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    const result = await services.launcher.consumeLaunchResult().catch((error: unknown) => {
+      services.eventLog.write('consumeLaunchResultFailed', getErrorCode(error));
+      return null;
+    });
+    switch (result?.status) {
+      case 'opened':
+        return dispatch(recordOpenResult(result.entryId, true));
+      case 'failed':
+        return dispatch(handleOpenFailure(result.entryId));
+      // An entry that is missing from a damaged or outdated launcher.json can still be in SQLite.
+      case 'unknownEntry':
+      case 'routeRequested':
+        return dispatch(openEntry(result.entryId));
+    }
+  };
+}

@@ -1,0 +1,83 @@
+import {
+  getActionAfterPause,
+  getDirectAction,
+  getTapAction,
+  opensThroughShortcuts,
+} from '../../domain/launcher/entryActions';
+import type { LaunchAction } from '../../types/launcherFile';
+import { getErrorCode } from '../../utils/getErrorCode';
+import { navigationRequested, toastRequested } from '../app/slice';
+import type { AppThunk } from '../types';
+import { setEntryNeedsSetup } from './entryCommands';
+import { selectEntry, selectOpenModes } from './selectors';
+
+/** `unconfirmed`: Shortcuts opened, and only the user can tell whether the app did. */
+export type EntryTestResult = 'opened' | 'failed' | 'unconfirmed';
+
+/** Resolves with whether the action succeeded. */
+function performAction(action: LaunchAction): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { services }) => {
+    if (action.type === 'openRoute') {
+      dispatch(navigationRequested(action.route));
+      return true;
+    }
+    try {
+      return await services.launcher.openUrl(action);
+    } catch (error) {
+      services.eventLog.write('openUrlFailed', getErrorCode(error));
+      return false;
+    }
+  };
+}
+
+export function recordOpenResult(entryId: string, hasOpened: boolean): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const needsSetup = !hasOpened;
+    if (selectEntry(getState(), entryId)?.needsSetup !== needsSetup) {
+      await dispatch(setEntryNeedsSetup(entryId, needsSetup));
+    }
+  };
+}
+
+export function handleOpenFailure(entryId: string): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(recordOpenResult(entryId, false));
+    dispatch(navigationRequested({ name: 'ConnectionGuide', params: { entryId } }));
+  };
+}
+
+/** Does what a tap on the entry's widget row does. `hasPaused` continues after the entry's pause. */
+export function openEntry(
+  entryId: string,
+  { hasPaused = false }: { hasPaused?: boolean } = {},
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const entry = selectEntry(getState(), entryId);
+    if (!entry) {
+      dispatch(toastRequested('That app is no longer in your launcher.'));
+      return;
+    }
+    const getAction = hasPaused ? getActionAfterPause : getTapAction;
+    const hasOpened = await dispatch(performAction(getAction(entry, selectOpenModes(getState()))));
+    if (!hasOpened) {
+      await dispatch(handleOpenFailure(entryId));
+    }
+  };
+}
+
+/** Opens the entry without its pause, and updates `needsSetup` unless the result is `unconfirmed`. */
+export function testEntry(entryId: string): AppThunk<Promise<EntryTestResult>> {
+  return async (dispatch, getState) => {
+    const entry = selectEntry(getState(), entryId);
+    if (!entry) {
+      return 'failed';
+    }
+    const action = getDirectAction(entry, selectOpenModes(getState()));
+    const hasOpened = await dispatch(performAction(action));
+    if (hasOpened && opensThroughShortcuts(action)) {
+      return 'unconfirmed';
+    }
+    await dispatch(recordOpenResult(entryId, hasOpened));
+    return hasOpened ? 'opened' : 'failed';
+  };
+}
