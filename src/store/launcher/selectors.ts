@@ -4,7 +4,6 @@ import { buildLauncherFile } from '../../domain/launcher/buildLauncherFile';
 import { getDesignEntries } from '../../domain/launcher/entries';
 import type { OpenModes } from '../../domain/launcher/entryActions';
 import type { Design, LauncherEntry } from '../../types/launcher';
-import { selectIsPlanActive } from '../plan/selectors';
 import type { RootState } from '../types';
 
 export function selectEntries(state: RootState): LauncherEntry[] {
@@ -40,13 +39,11 @@ export const selectEntriesNeedingSetup = createSelector([selectEntries, selectDe
   entries.filter(entry => entry.needsSetup && designs.some(design => design.entryIds.includes(entry.id))),
 );
 
-export const selectOpenModes = createSelector(
-  [selectIsPlanActive, (state: RootState) => state.social.settings],
-  (isPlanActive, settings): OpenModes =>
-    isPlanActive
-      ? Object.fromEntries(Object.values(settings).map(({ platform, openMode }) => [platform, openMode]))
-      : {},
-);
+const NO_OPEN_MODES: OpenModes = {};
+
+export function selectOpenModes(_state: RootState): OpenModes {
+  return NO_OPEN_MODES;
+}
 
 export const selectLauncherFile = createSelector(
   [(state: RootState) => state.launcher, selectOpenModes],
