@@ -23,6 +23,10 @@ test('privacy, terms and licences', async ({ app }) => {
   await app.press('Terms of use');
   await capture(app, 'settings-terms');
   await app.press('Back');
+  await app.press('Licences');
+  await capture(app, 'settings-licenses');
+  await app.press('Newsreader');
+  await capture(app, 'settings-license-text');
 });
 
 test('feedback form', async ({ app }) => {

@@ -12,7 +12,7 @@ const COPYRIGHT_LINE = /^\W*Copyright (\(c\)|©|\d{4}).*$/gim;
 const TITLE_LINE = /^\W*(The )?MIT Licen[cs]e( \(MIT\))?\W*$/gim;
 
 interface Source extends Omit<Credit, 'textIndex'> {
-  /** Absent when the source ships no license file; it then gets the text of another with the same license. */
+  /** Absent when the source ships no license file. */
   text?: string;
 }
 
@@ -21,9 +21,17 @@ const CATALOG_SOURCES: Source[] = [
   { name: 'n0an/VivaDicta', license: 'MIT', copyright: 'Copyright (c) 2026 Anton Novoselov' },
 ];
 
+function convertMarkdownToText(markdown: string): string {
+  return markdown
+    .replace(/^_(.*)_/gm, '$1')
+    .replace(/ \\$/gm, '')
+    .replaceAll('&copy;', '©')
+    .replace(/&[nm]dash;/g, '-');
+}
+
 /** Separates the copyright lines from the terms, so that equal terms are stored once. */
 function readLicenseFile(filePath: string): Pick<Source, 'copyright' | 'text'> {
-  const content = readFileSync(filePath, 'utf8').replaceAll('\r', '');
+  const content = convertMarkdownToText(readFileSync(filePath, 'utf8').replaceAll('\r', ''));
   const paragraphs = content
     .replace(COPYRIGHT_LINE, '')
     .replace(TITLE_LINE, '')
@@ -47,13 +55,10 @@ function listFontSources(): Source[] {
 }
 
 function readPackageSource(directory: string): Source {
-  const { name, license, author } = JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
+  const { name, license } = JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
   const licenseFileName = readdirSync(directory).find(fileName => /^licen[cs]e/i.test(fileName));
-  if (licenseFileName) {
-    return { name, license, ...readLicenseFile(path.join(directory, licenseFileName)) };
-  }
-  const authorName = String(author?.name ?? author ?? `the ${name} authors`).replace(/\s*[<(].*/, '');
-  return { name, license, copyright: `Copyright (c) ${authorName}` };
+  const notice = licenseFileName ? readLicenseFile(path.join(directory, licenseFileName)) : { copyright: '' };
+  return { name, license, ...notice };
 }
 
 function listPackageSources(): Source[] {
@@ -68,21 +73,20 @@ function listPackageSources(): Source[] {
 }
 
 function buildCatalog(sourcesByTitle: Record<string, Source[]>): LicenseCatalog {
-  const allSources = Object.values(sourcesByTitle).flat();
   const texts: string[] = [];
   const extractLetters = (text: string) => text.toLowerCase().replace(/[^a-z]/g, '');
 
-  function findStandardText(license: string): string | undefined {
-    const candidateTexts = allSources.flatMap(source => (source.license === license && source.text) || []);
-    const countUses = (text: string) => candidateTexts.filter(candidate => candidate === text).length;
-    return [...candidateTexts].sort((left, right) => countUses(right) - countUses(left))[0];
-  }
+  // React carries the unmodified MIT text. Other licenses without a file are named and linked.
+  const mitText = readPackageSource('node_modules/react').text;
 
   function createCredit({ text: ownText, ...source }: Source): Credit {
-    const text = ownText ?? findStandardText(source.license);
-    if (!text || !source.license) {
-      throw new Error(`${source.name} lacks a license field or a text for license "${source.license}"`);
+    if (!source.license) {
+      throw new Error(`${source.name} has no license field in its package.json`);
     }
+    const text =
+      ownText ??
+      (source.license === 'MIT' ? mitText : undefined) ??
+      `The terms are at https://spdx.org/licenses/${source.license}.html`;
     const existingIndex = texts.findIndex(storedText => extractLetters(storedText) === extractLetters(text));
     return { ...source, textIndex: existingIndex >= 0 ? existingIndex : texts.push(text) - 1 };
   }
