@@ -1,3 +1,42 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { LocalDate } from '../../types/time';
+import { pauseOutcomeRecorded } from '../app/recordPauseOutcome';
 
-export const insightsSlice = createSlice({ name: 'insights', initialState: {}, reducers: {} });
+/** What Home needs. Its size does not depend on the length of the history. */
+export interface InsightsSummary {
+  /** Null until the first calm-day row is stored. */
+  firstDate: LocalDate | null;
+  /** Newest first. */
+  latestNonCalmDates: LocalDate[];
+  /** The current week's Monday, if that week has a check-in. */
+  checkedInWeekStart: LocalDate | null;
+}
+
+interface InsightsState extends InsightsSummary {
+  /** Increases when the history in SQLite may have changed, so that screens query it again. */
+  revision: number;
+}
+
+const initialState: InsightsState = {
+  firstDate: null,
+  latestNonCalmDates: [],
+  checkedInWeekStart: null,
+  revision: 0,
+};
+
+export const insightsSlice = createSlice({
+  name: 'insights',
+  initialState,
+  reducers: {
+    summaryLoaded: (state, action: PayloadAction<InsightsSummary>) => ({
+      ...action.payload,
+      revision: state.revision + 1,
+    }),
+  },
+  extraReducers: builder =>
+    builder.addCase(pauseOutcomeRecorded, state => {
+      state.revision += 1;
+    }),
+});
+
+export const { summaryLoaded } = insightsSlice.actions;

@@ -1,0 +1,92 @@
+import type { DateRange } from '../domain/insights/calendar';
+import type { CalmDay } from '../types/insights';
+import type { LocalDate } from '../types/time';
+import type { SqlExecutor } from './SqlDriver';
+
+type CalmDayRow = Omit<CalmDay, 'calm' | 'hadActiveRules'> & { calm: number; hadActiveRules: number };
+
+async function readDateRange(sql: SqlExecutor, condition: string): Promise<DateRange | null> {
+  // SQLite reads min or max from the end of an index only when it is the query's single aggregate.
+  const [range] = await sql.queryRows<DateRange | { firstDate: null }>(
+    `SELECT (SELECT min(local_date) FROM calm_days WHERE ${condition}) AS firstDate,
+            (SELECT max(local_date) FROM calm_days WHERE ${condition}) AS lastDate`,
+  );
+  return range?.firstDate ? range : null;
+}
+
+/** Every date in the range has a row. */
+export function readRecordedRange(sql: SqlExecutor): Promise<DateRange | null> {
+  return readDateRange(sql, 'TRUE');
+}
+
+/** The smallest range that holds every row whose totals need recomputing. */
+export function readStaleRange(sql: SqlExecutor): Promise<DateRange | null> {
+  return readDateRange(sql, 'is_stale = 1');
+}
+
+export async function listCalmDays(sql: SqlExecutor, { firstDate, lastDate }: DateRange): Promise<CalmDay[]> {
+  const rows = await sql.queryRows<CalmDayRow>(
+    `SELECT local_date AS date, calm, focus_minutes AS focusMinutes, borrow_count AS borrowCount,
+       completed_focus_count AS completedFocusCount, limit_breaches AS limitBreaches,
+       had_active_rules AS hadActiveRules
+     FROM calm_days WHERE local_date BETWEEN ? AND ? ORDER BY local_date`,
+    [firstDate, lastDate],
+  );
+  return rows.map(row => ({ ...row, calm: row.calm === 1, hadActiveRules: row.hadActiveRules === 1 }));
+}
+
+/** Up to two dates, newest first: `today` may be one, and ends the streak only after midnight. */
+export async function listLatestNonCalmDates(sql: SqlExecutor, today: LocalDate): Promise<LocalDate[]> {
+  const rows = await sql.queryRows<{ date: LocalDate }>(
+    'SELECT local_date AS date FROM calm_days WHERE calm = 0 AND local_date <= ? ORDER BY 1 DESC LIMIT 2',
+    [today],
+  );
+  return rows.map(row => row.date);
+}
+
+/** The longest gap between non-calm dates, with the day before the first row and `today` as bounds. */
+export async function readBestStreak(sql: SqlExecutor, today: LocalDate): Promise<number> {
+  const [row] = await sql.queryRows<{ dayCount: number | null }>(
+    `WITH bounds (day) AS (
+       SELECT julianday(min(local_date)) - 1 FROM calm_days
+       UNION ALL SELECT julianday(local_date) FROM calm_days WHERE calm = 0 AND local_date < ?1
+       UNION ALL SELECT julianday(?1)
+     )
+     SELECT max(gap) AS dayCount FROM (SELECT day - lag(day) OVER (ORDER BY day) - 1 AS gap
+       FROM bounds WHERE day <= julianday(?1))`,
+    [today],
+  );
+  return Math.max(0, row?.dayCount ?? 0);
+}
+
+/** Sets `hadActiveRules`. A date without a row gets one, marked stale. */
+export function upsertRuleActivity(
+  sql: SqlExecutor,
+  days: Pick<CalmDay, 'date' | 'hadActiveRules'>[],
+): Promise<void> {
+  // The WHERE clause resolves SQLite's ambiguity between a join's ON and the upsert's.
+  return sql.execute(
+    `INSERT INTO calm_days (local_date, had_active_rules)
+     SELECT value ->> 'date', value ->> 'hadActiveRules' FROM json_each(?) WHERE TRUE
+     ON CONFLICT (local_date) DO UPDATE SET had_active_rules = excluded.had_active_rules`,
+    [JSON.stringify(days)],
+  );
+}
+
+export function markRulesActive(sql: SqlExecutor, date: LocalDate): Promise<void> {
+  return sql.execute(
+    'UPDATE calm_days SET had_active_rules = 1 WHERE local_date = ? AND had_active_rules = 0',
+    [date],
+  );
+}
+
+/** Also clears the stale mark. */
+export function updateDayTotals(sql: SqlExecutor, days: Omit<CalmDay, 'hadActiveRules'>[]): Promise<void> {
+  return sql.execute(
+    `UPDATE calm_days SET is_stale = 0, calm = value ->> 'calm', focus_minutes = value ->> 'focusMinutes',
+       completed_focus_count = value ->> 'completedFocusCount', borrow_count = value ->> 'borrowCount',
+       limit_breaches = value ->> 'limitBreaches'
+     FROM json_each(?) WHERE local_date = value ->> 'date'`,
+    [JSON.stringify(days)],
+  );
+}
