@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { LAUNCHER_FONTS } from '../../src/constants/fonts';
 import { fileExists, readText, resolvePath } from './repositoryFiles';
-import { readTarget } from './xcodeProject';
+import { projectText, readTarget } from './xcodeProject';
 
 const ASSETS_DIRECTORY = 'ios/Quietline/Assets.xcassets';
 
@@ -46,6 +46,10 @@ test('a Debug build sends feedback to the local server', () => {
 
 test('a Release build never sends feedback over plain HTTP', () => {
   expect(infoPlist.QuietlineFeedbackServerURL).toMatch(/^(https:\/\/.+)?$/);
+});
+
+test('the bundling phase emits a source map, which keeps debug information out of the bytecode', () => {
+  expect(projectText).toMatch(/export SOURCEMAP_FILE=.*react-native-xcode\.sh/);
 });
 
 test('the app bundles its privacy manifest and asset catalogue', () => {
