@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
-import { PageTitle } from '../../components/PageTitle';
 import { TabScreen } from '../../components/TabScreen';
+import { Greeting } from './Greeting';
+import { HomeLauncher } from './HomeLauncher';
+import { NextSteps } from './NextSteps';
 
 export function HomeScreen(): ReactElement {
   return (
     <TabScreen>
-      <PageTitle title="Home" />
+      <Greeting />
+      <HomeLauncher />
+      <NextSteps />
     </TabScreen>
   );
 }
