@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   titleColor?: string;
   subtitleColor?: string;
   icon?: IconComponent;
@@ -27,6 +28,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   titleColor,
   subtitleColor,
   icon,
@@ -47,7 +49,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color={subtitleColor}>
+          <AppText variant="caption" color={subtitleColor} numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         ) : null}

@@ -6,25 +6,29 @@ import { AppText } from './AppText';
 interface PageTitleProps {
   title: string;
   subtitle?: string;
-  /** Shown at the trailing edge, or below when the title leaves no room. */
+  /** Shown after the subtitle, or below it when there is no room. */
   accessory?: ReactNode;
 }
 
 export function PageTitle({ title, subtitle, accessory }: PageTitleProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
-        <AppText variant="pageTitle" role="heading">
-          {title}
-        </AppText>
-        {subtitle ? <AppText>{subtitle}</AppText> : null}
-      </View>
-      {accessory}
+    <View style={styles.texts}>
+      <AppText variant="pageTitle" role="heading">
+        {title}
+      </AppText>
+      {subtitle ? (
+        <View style={styles.subtitleRow}>
+          <AppText style={styles.subtitle}>{subtitle}</AppText>
+          {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+        </View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.gap },
-  texts: { flexGrow: 1, flexShrink: 1, gap: 4 },
+  texts: { gap: 4 },
+  subtitleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.gapLarge },
+  subtitle: { flexGrow: 1, flexShrink: 1 },
+  accessory: { marginVertical: -SPACING.gap },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SIZES, SPACING } from '../constants/theme';
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -21,17 +22,15 @@ export function Screen({ header, footer, scrolls = true, children }: ScreenProps
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {header}
         {scrolls ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             keyboardDismissMode="on-drag"
-            indicatorStyle="white"
             contentContainerStyle={[
               styles.content,
               { paddingBottom: SPACING.section + (footer ? 0 : insets.bottom) },
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}

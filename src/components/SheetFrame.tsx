@@ -1,10 +1,11 @@
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SIZES, SPACING, SPRINGS } from '../constants/theme';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -68,10 +69,8 @@ export function SheetFrame({ isOpen, title, message, children, onClose }: SheetF
               </AppText>
             </View>
           </GestureDetector>
-          <ScrollView
+          <FormScrollView
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            indicatorStyle="white"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
           >
             {message ? (
@@ -80,7 +79,7 @@ export function SheetFrame({ isOpen, title, message, children, onClose }: SheetF
               </AppText>
             ) : null}
             {children}
-          </ScrollView>
+          </FormScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

@@ -52,7 +52,7 @@ export function IconGrid({ y, rowCount }: { y: number; rowCount: number }): Reac
           width={38}
           height={38}
           rx={10}
-          fill={COLORS.input}
+          fill={COLORS.inputBorder}
         />
       ))}
     </G>

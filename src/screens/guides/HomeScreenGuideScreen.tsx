@@ -4,5 +4,5 @@ import { HOME_SCREEN_STEPS } from './homeScreenSteps';
 import { useGuide } from './useGuide';
 
 export function HomeScreenGuideScreen(): ReactElement {
-  return <GuideSteps steps={HOME_SCREEN_STEPS} {...useGuide('homeScreen', 'Hide other pages')} />;
+  return <GuideSteps steps={HOME_SCREEN_STEPS} {...useGuide('homeScreen', 'Hide pages')} />;
 }

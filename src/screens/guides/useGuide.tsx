@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { CheckMark } from '../../components/CheckMark';
+import Check from 'lucide-react-native/icons/check';
+import { Chip } from '../../components/Chip';
 import type { GuideStepsProps } from '../../components/guides/GuideSteps';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Touchable } from '../../components/Touchable';
-import { SIZES } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
@@ -17,15 +15,14 @@ export function useGuide(guideName: GuideName, title: string): Omit<GuideStepsPr
   const isDone = useAppSelector(state => state.preferences.isGuideDone[guideName]);
 
   const doneMark = (
-    <Touchable
-      label="Guide done"
+    <Chip
+      label="Done"
+      accessibilityLabel="Guide done"
       role="checkbox"
-      aria-checked={isDone}
-      style={styles.doneMark}
+      icon={Check}
+      isSelected={isDone}
       onPress={() => dispatch(guideMarked({ guideName, isDone: !isDone }))}
-    >
-      <CheckMark isChecked={isDone} />
-    </Touchable>
+    />
   );
 
   return {
@@ -38,12 +35,3 @@ export function useGuide(guideName: GuideName, title: string): Omit<GuideStepsPr
     },
   };
 }
-
-const styles = StyleSheet.create({
-  doneMark: {
-    width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
-});
