@@ -11,6 +11,21 @@ export interface SocialSettings {
   launchDelaySeconds: number;
 }
 
+/** `other` is a redirect, a script or a load that the app started. `history` is back, forward or reload. */
+export type NavigationCause = 'tap' | 'newWindow' | 'form' | 'history' | 'other';
+
+export interface NavigationRequest {
+  url: string;
+  cause: NavigationCause;
+  isTopFrame: boolean;
+}
+
+/** Anything that a page posted through the web view's bridge. */
+export interface PageMessage {
+  senderUrl: string;
+  data: string;
+}
+
 export type SocialRouteParams = {
   /** `hasPaused` skips the platform's pause, because a launcher entry's pause has just ended. */
   Browser: { platform: Platform; url?: string; hasPaused?: boolean };

@@ -1,11 +1,66 @@
-import type { ReactElement } from 'react';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Notice } from '../../components/Notice';
 import { PageTitle } from '../../components/PageTitle';
 import { TabScreen } from '../../components/TabScreen';
+import { SPACING } from '../../constants/theme';
+import { PLATFORMS } from '../../domain/social/sites';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import type { Platform } from '../../types/filters';
+import { FilterSheet } from './FilterSheet';
+import { OpenPlatformButton } from './OpenPlatformButton';
+import { PlatformTile } from './PlatformTile';
 
 export function SocialScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const isConnected = useAppSelector(state => state.app.isConnected);
+  const [sheet, setSheet] = useState<{ platform: Platform; isOpen: boolean }>({
+    platform: 'instagram',
+    isOpen: false,
+  });
+
+  const closeSheet = () => setSheet({ ...sheet, isOpen: false });
+
+  const handleOpen = (platform: Platform, url?: string) => {
+    closeSheet();
+    navigation.navigate('Browser', { platform, url });
+  };
+
   return (
     <TabScreen>
-      <PageTitle title="Social" />
+      <PageTitle title="Social" subtitle="The people, without the feed." />
+      {!isConnected && (
+        <Notice
+          tone="warning"
+          icon={WifiOff}
+          title="No connection"
+          message="These websites open once you’re back online."
+        />
+      )}
+      <View style={styles.grid}>
+        {PLATFORMS.map(platform => (
+          <PlatformTile
+            key={platform}
+            platform={platform}
+            onOpen={url => handleOpen(platform, url)}
+            onShowFilters={() => setSheet({ platform, isOpen: true })}
+          />
+        ))}
+      </View>
+      <AppText variant="caption">
+        Filters apply to the websites you open here, not to their apps. Anything sent to you by link still
+        opens.
+      </AppText>
+      <FilterSheet {...sheet} onClose={closeSheet}>
+        <OpenPlatformButton platform={sheet.platform} onPress={() => handleOpen(sheet.platform)} />
+      </FilterSheet>
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gapLarge },
+});

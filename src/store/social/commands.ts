@@ -2,6 +2,7 @@ import { saveSocialSettings } from '../../database/socialSettingsRepository';
 import { SITES } from '../../domain/social/sites';
 import type { FilterKey, Platform } from '../../types/filters';
 import type { OpenMode, SocialSettings } from '../../types/social';
+import { toastRequested } from '../app/slice';
 import { defineCommand, DONE } from '../defineCommand';
 import type { StoreContext } from '../types';
 import { selectPlatformSettings } from './selectors';
@@ -40,8 +41,9 @@ export const setPlatformLaunchDelay = defineCommand(
 
 export const signOutOfPlatform = defineCommand(
   'signOutOfPlatform',
-  async ({ services }, platform: Platform) => {
+  async ({ dispatch, services }, platform: Platform) => {
     await services.websiteData.removeForDomains([...SITES[platform].dataDomains]);
+    dispatch(toastRequested(`Signed out of ${SITES[platform].name}.`));
     return DONE;
   },
   { errorMessage: 'Signing out didn’t work. Please try again.' },

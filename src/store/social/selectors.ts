@@ -1,4 +1,4 @@
-import type { Platform } from '../../types/filters';
+import type { FilterKey, Platform } from '../../types/filters';
 import type { SocialSettings } from '../../types/social';
 import type { RootState } from '../types';
 
@@ -8,4 +8,8 @@ export function selectSocialSettings(state: RootState): Record<Platform, SocialS
 
 export function selectPlatformSettings(state: RootState, platform: Platform): SocialSettings {
   return state.social.settings[platform];
+}
+
+export function selectIsFilterFailing(state: RootState, platform: Platform, filterKey: FilterKey): boolean {
+  return state.social.filterHealth[platform][filterKey] === false;
 }

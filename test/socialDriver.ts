@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+import type { FilterKey } from '../src/types/filters';
+import type { NavigationCause } from '../src/types/social';
+import type { FakePage } from './fakes/FakeSiteView';
+import { applyChange, press, renderApp } from './renderApp';
+
+export async function renderHub(options?: Parameters<typeof renderApp>[0]) {
+  const services = await renderApp(options);
+  await press('Social', 'tab');
+  return services;
+}
+
+/** The page of the visible browser, or undefined while none is shown. */
+export function queryPage(): FakePage | undefined {
+  return screen.queryAllByTestId('site-view').at(-1)?.props.page;
+}
+
+export function getPage(): FakePage {
+  return screen.getAllByTestId('site-view').at(-1)?.props.page;
+}
+
+export function followLink(url: string, cause: NavigationCause = 'tap') {
+  return applyChange(() => getPage().navigate(url, cause));
+}
+
+export function reportHealth(
+  filterKey: FilterKey,
+  isWorking: boolean,
+  senderUrl = getPage().urls.at(-1) ?? '',
+) {
+  const data = JSON.stringify({ type: 'filterHealth', filterKey, isWorking });
+  return applyChange(() => getPage().getProps().onMessage({ senderUrl, data }));
+}
