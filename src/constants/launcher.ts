@@ -24,6 +24,22 @@ export const PALETTES = {
   Slate: { textColor: '#e8e8e8', backgroundColor: '#242424' },
 };
 
+export const SWATCH_COLORS = {
+  black: '#000000',
+  white: '#ffffff',
+  charcoal: '#242424',
+  cream: '#f3ebdd',
+  grey: '#9a9a9a',
+  navy: '#0c1626',
+  sky: '#cfe0f7',
+  forest: '#26402a',
+  mint: '#e2ecdc',
+  clay: '#b5573a',
+  amber: '#f0b860',
+  plum: '#3b2140',
+  blush: '#f6dcdc',
+};
+
 export type PresetName = keyof typeof PALETTES;
 
 function createPreset(name: PresetName, typography: Partial<DesignStyle>): DesignStyle {

@@ -13,6 +13,8 @@ export interface LauncherEntry {
   createdAt: number;
 }
 
+export type CustomTargetType = Exclude<EntryTargetType, 'catalogApp'>;
+
 export type EntryTarget = Pick<LauncherEntry, 'targetType' | 'target'>;
 
 /** An entry that is not stored yet. */
@@ -32,6 +34,8 @@ export interface DesignStyle {
   backgroundColor: string;
   showsDate: boolean;
 }
+
+export type Palette = Pick<DesignStyle, 'textColor' | 'backgroundColor'>;
 
 export interface DesignDraft extends DesignStyle {
   name: string;

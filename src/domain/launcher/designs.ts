@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { MAX_NAME_LENGTH } from '../../constants/launcher';
-import type { Design, LauncherData } from '../../types/launcher';
+import type { Design, DesignDraft, LauncherData } from '../../types/launcher';
 
 export function updateDesign(
   data: LauncherData,
@@ -27,4 +27,13 @@ export function getUniqueDesignName(name: string, otherDesigns: Pick<Design, 'na
         .trimEnd() + suffix;
   }
   return uniqueName;
+}
+
+function serializeDraft(draft: DesignDraft): string {
+  return JSON.stringify({ ...draft, entryIds: [...draft.entryIds].sort() }, Object.keys(draft).sort());
+}
+
+/** Ignores the order of `entryIds`, which has no meaning. */
+export function hasSameContent(left: DesignDraft, right: DesignDraft): boolean {
+  return serializeDraft(left) === serializeDraft(right);
 }

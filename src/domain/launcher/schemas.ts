@@ -1,9 +1,12 @@
 import Joi from 'joi';
 import { MAX_NAME_LENGTH } from '../../constants/launcher';
 import { createTextSchema } from '../validation';
+import { parseColor } from './colors';
 import { parseCustomLink, type LinkRefusal } from './parseCustomLink';
 
 const MAX_SHORTCUT_NAME_LENGTH = 100;
+
+const COLOR_MESSAGE = 'Enter a colour such as #1a1a1a or white.';
 
 const LINK_MESSAGES: Record<LinkRefusal, string> = {
   empty: 'Enter a link.',
@@ -28,3 +31,8 @@ export const linkSchema = Joi.string()
     return link.status === 'valid' ? link.url : helpers.message({ custom: LINK_MESSAGES[link.status] });
   })
   .messages({ 'string.empty': LINK_MESSAGES.empty });
+
+/** Its validated value is `#rrggbb`. */
+export const colorSchema = Joi.string()
+  .custom((text: string, helpers) => parseColor(text) ?? helpers.message({ custom: COLOR_MESSAGE }))
+  .messages({ 'string.empty': COLOR_MESSAGE });

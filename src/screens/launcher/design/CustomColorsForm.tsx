@@ -1,0 +1,84 @@
+import { useFormik } from 'formik';
+import Joi from 'joi';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ChipScroller } from '../../../components/launcher/ChipScroller';
+import { TextField } from '../../../components/TextField';
+import { SWATCH_COLORS } from '../../../constants/launcher';
+import { SPACING } from '../../../constants/theme';
+import { parseColor } from '../../../domain/launcher/colors';
+import { colorSchema } from '../../../domain/launcher/schemas';
+import { getFieldErrors } from '../../../domain/validation';
+import type { Palette } from '../../../types/launcher';
+import { ContrastWarning } from './ContrastWarning';
+import { Swatch } from './Swatch';
+
+const FORM_SCHEMA = Joi.object({ textColor: colorSchema, backgroundColor: colorSchema });
+
+const FIELDS = [
+  { field: 'textColor', label: 'Text colour' },
+  { field: 'backgroundColor', label: 'Background colour' },
+] as const;
+
+interface CustomColorsFormProps {
+  initialPalette: Palette;
+  onSubmit(palette: Palette): void;
+}
+
+export function CustomColorsForm({ initialPalette, onSubmit }: CustomColorsFormProps): ReactElement {
+  const form = useFormik({
+    initialValues: initialPalette,
+    validate: values => getFieldErrors(FORM_SCHEMA, values),
+    onSubmit: values => onSubmit(Joi.attempt(values, FORM_SCHEMA)),
+  });
+  const palette = {
+    textColor: parseColor(form.values.textColor) ?? initialPalette.textColor,
+    backgroundColor: parseColor(form.values.backgroundColor) ?? initialPalette.backgroundColor,
+  };
+
+  return (
+    <>
+      <Card style={{ backgroundColor: palette.backgroundColor }}>
+        <AppText variant="barTitle" align="center" color={palette.textColor} maxScale={1.4}>
+          Only what you need
+        </AppText>
+      </Card>
+      {FIELDS.map(({ field, label }) => (
+        <View key={field} style={styles.field}>
+          <TextField
+            label={label}
+            placeholder="#1a1a1a or white"
+            value={form.values[field]}
+            error={form.submitCount > 0 && form.errors[field]}
+            autoCapitalize="none"
+            autoCorrect={false}
+            selectTextOnFocus
+            keyboardType="ascii-capable"
+            returnKeyType="done"
+            onChangeText={form.handleChange(field)}
+          />
+          <ChipScroller>
+            {Object.entries(SWATCH_COLORS).map(([name, color]) => (
+              <Swatch
+                key={name}
+                label={`${label}: ${name}`}
+                color={color}
+                isSelected={color === palette[field]}
+                onPress={() => form.setFieldValue(field, color)}
+              />
+            ))}
+          </ChipScroller>
+        </View>
+      ))}
+      <ContrastWarning palette={palette} />
+      <Button label="Use these colours" onPress={form.submitForm} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.gap },
+});
