@@ -1,17 +1,23 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { ActionSheet } from '../../components/ActionSheet';
+import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { TextButton } from '../../components/TextButton';
 import { COLORS } from '../../constants/theme';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { selectUnsentFeedback } from '../../store/feedback/selectors';
+import { useAppDispatch } from '../../hooks/useAppStore';
 import { requestDataReset } from '../../store/reset/requestDataReset';
-import { describeReset } from './describeReset';
+import { UnsentFeedbackNotice } from './UnsentFeedbackNotice';
 
 export function ResetDataRow(): ReactElement {
   const dispatch = useAppDispatch();
-  const message = useAppSelector(state => describeReset(selectUnsentFeedback(state)));
   const [isConfirming, setIsConfirming] = useState(false);
+
+  const handleClose = () => setIsConfirming(false);
+  const handleConfirm = () => {
+    handleClose();
+    dispatch(requestDataReset());
+  };
 
   return (
     <>
@@ -23,15 +29,16 @@ export function ResetDataRow(): ReactElement {
         accessory={null}
         onPress={() => setIsConfirming(true)}
       />
-      <ActionSheet
+      <Sheet
         isOpen={isConfirming}
         title="Reset all data?"
-        message={message}
-        actions={[
-          { label: 'Erase everything', variant: 'destructive', onPress: () => dispatch(requestDataReset()) },
-        ]}
-        onClose={() => setIsConfirming(false)}
-      />
+        message="This erases your launcher, rules and history for good, ends all blocking, and signs you out of websites here. If you have the plan, it stays."
+        onClose={handleClose}
+      >
+        <UnsentFeedbackNotice />
+        <Button label="Erase everything" variant="destructive" onPress={handleConfirm} />
+        <TextButton label="Cancel" color={COLORS.textMuted} onPress={handleClose} />
+      </Sheet>
     </>
   );
 }
