@@ -1,0 +1,120 @@
+import { EMPTY_SELECTION, RECENT_GRANT_COUNT } from '../../constants/protection';
+import { MINUTE_MS } from '../../constants/time';
+import { deleteBorrowGrant } from '../../database/borrowGrantsRepository';
+import { borrowRequestSchema, borrowSettingsSchema } from '../../domain/borrow/borrowSchemas';
+import { endGrant } from '../../domain/borrow/grants';
+import { getTimerEnd } from '../../domain/rules/getTimerEnd';
+import type { BorrowGrant, BorrowSettings } from '../../types/borrow';
+import { getLocalDate } from '../../utils/localTime';
+import { defineCommand, DONE } from '../defineCommand';
+import { applyProtection, commitChange } from '../rules/applyProtection';
+import { findInputRefusal } from '../rules/commitEdit';
+import { defineGuardedCommand } from '../rules/defineGuardedCommand';
+import { pickApps, type PickResult } from '../rules/permission';
+import { saveRecords } from '../rules/saveRecords';
+import { selectRulesSettings } from '../rules/selectors';
+import type { AppThunk, StoreContext } from '../types';
+import { selectBorrowableApps, selectBorrowAvailability } from './selectors';
+
+const MAX_REMEMBERED_APP_COUNT = 10;
+export const BORROW_ERROR_MESSAGE = 'That app couldn’t be unblocked. Try again in a moment.';
+
+export type BorrowPickResult =
+  | { status: 'picked'; appToken: string }
+  | { status: 'notOneApp' | 'alwaysAvailable' }
+  | Exclude<PickResult, { status: 'picked' }>;
+
+/** A grant that never opened its app costs neither the daily count nor a cooldown. */
+async function discardGrant(context: StoreContext, grant: BorrowGrant): Promise<void> {
+  await context.services.screenTime.shield(grant.appToken);
+  await commitChange(
+    context,
+    state => ({ recentGrants: state.recentGrants.filter(({ id }) => id !== grant.id) }),
+    {
+      dates: [grant.localDate],
+      execute: sql => deleteBorrowGrant(sql, grant.id),
+    },
+  );
+}
+
+export const startBorrow = defineCommand(
+  'startBorrow',
+  async (context, request: { appToken: string; minutes: number }) => {
+    const { getState, services } = context;
+    const now = services.clock.now();
+    const timeZone = services.clock.getTimeZone();
+    const availability = selectBorrowAvailability(getState(), now, timeZone);
+    if (availability.status !== 'available') {
+      return availability;
+    }
+    if (!selectBorrowableApps(getState(), now, timeZone).some(app => app.appToken === request.appToken)) {
+      return { status: 'appNotBlocked' };
+    }
+    const refusal = findInputRefusal(borrowRequestSchema, request);
+    if (refusal) {
+      return refusal;
+    }
+    const grant: BorrowGrant = {
+      id: services.generateId(),
+      appToken: request.appToken,
+      startedAt: now,
+      localDate: getLocalDate(now, timeZone),
+      endsAt: getTimerEnd(now, request.minutes * MINUTE_MS),
+      state: 'active',
+    };
+    await saveRecords(context, state => ({
+      recentGrants: [grant, ...state.recentGrants].slice(0, RECENT_GRANT_COUNT),
+    }));
+    try {
+      await applyProtection(context);
+    } catch (error) {
+      await discardGrant(context, grant);
+      throw error;
+    }
+    return DONE;
+  },
+  { errorMessage: BORROW_ERROR_MESSAGE },
+);
+
+export const endBorrow = defineCommand('endBorrow', async context => {
+  await commitChange(context, (state, now) => ({
+    recentGrants: state.recentGrants.map(grant => endGrant(grant, now)),
+  }));
+  return DONE;
+});
+
+export const saveBorrowSettings = defineGuardedCommand(
+  'saveBorrowSettings',
+  async (context, borrowSettings: BorrowSettings) => {
+    const refusal = findInputRefusal(borrowSettingsSchema, borrowSettings);
+    if (refusal) {
+      return refusal;
+    }
+    await saveRecords(context, () => ({ borrowSettings }));
+    return DONE;
+  },
+);
+
+const rememberApp = defineCommand('rememberApp', async (context, appToken: string) => {
+  await saveRecords(context, state => ({
+    rememberedTokens: [...new Set([appToken, ...state.rememberedTokens])].slice(0, MAX_REMEMBERED_APP_COUNT),
+  }));
+  return { status: 'picked', appToken };
+});
+
+/** "Another app": asks for one app and adds it to the borrowable apps. */
+export function pickBorrowApp(): AppThunk<Promise<BorrowPickResult>> {
+  return async (dispatch, getState) => {
+    const result = await dispatch(pickApps(EMPTY_SELECTION, 'Choose one app'));
+    if (result.status !== 'picked') {
+      return result;
+    }
+    const [appToken, ...otherTokens] = result.selection.applicationTokens;
+    if (!appToken || otherTokens.length + result.selection.categoryTokens.length > 0) {
+      return { status: 'notOneApp' };
+    }
+    return selectRulesSettings(getState()).alwaysAvailableTokens.includes(appToken)
+      ? { status: 'alwaysAvailable' }
+      : dispatch(rememberApp(appToken));
+  };
+}
