@@ -20,7 +20,7 @@ interface GuardOptions<Arguments extends unknown[]> {
 export function defineGuardedCommand<Arguments extends unknown[], const Result extends { status: string }>(
   name: string,
   execute: (context: StoreContext, ...args: Arguments) => Promise<Result>,
-  { isExempt }: GuardOptions<NoInfer<Arguments>> = {},
+  { isExempt }: NoInfer<GuardOptions<Arguments>> = {},
 ): (...args: Arguments) => CommandThunk<Result | typeof LOCKED> {
   return defineCommand(name, async (context, ...args: Arguments): Promise<Result | typeof LOCKED> => {
     const { clock } = context.services;
