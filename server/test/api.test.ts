@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { describe, expect, test } from 'vitest';
 import { createFeedback, startInbox, startTestServer, useTestDatabase } from './fixtures.js';
 import { startTcpProxy } from './startTcpProxy.js';
@@ -127,6 +128,27 @@ test('both routes answer 503 while the database is unreachable, and recover with
   proxy.reconnect();
   await client.get('/health').expect(200);
   await postFeedback(createFeedback()).expect(202);
+});
+
+test('stopping lets a request in progress commit and answer', async () => {
+  const { postFeedback, stop } = await startApi();
+  const lockHolder = new pg.Client(database.getUrl());
+  await lockHolder.connect();
+  await lockHolder.query('BEGIN; LOCK TABLE feedback');
+  const status = postFeedback(createFeedback())
+    .set('Connection', 'close')
+    .then(response => response.status);
+  await expect
+    .poll(() =>
+      database.query(
+        "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'insert%'",
+      ),
+    )
+    .toHaveLength(1);
+
+  await Promise.all([stop(), lockHolder.end()]);
+
+  expect(await status).toBe(202);
 });
 
 test('an unknown route answers 404 as JSON', async () => {
