@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useServices } from '../../hooks/useServices';
 import { FeedbackSection } from './FeedbackSection';
 import { GuidesSection } from './GuidesSection';
+import { ProtectionSection } from './ProtectionSection';
 import { ResetDataRow } from './ResetDataRow';
 
 export function SettingsScreen(): ReactElement {
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <TabScreen>
       <PageTitle title="Settings" subtitle="No account. Your data stays on this iPhone." />
+      <ProtectionSection />
       <FeedbackSection />
       <GuidesSection />
       <Section title="About">

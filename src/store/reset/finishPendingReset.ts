@@ -1,20 +1,11 @@
 import { readAppValue } from '../../database/appValuesRepository';
 import type { Database } from '../../database/Database';
 import { deleteAllRows } from '../../database/deleteAllRows';
+import { EMPTY_POLICY } from '../../domain/rules/buildProtectionPolicy';
 import type { Services } from '../../services/Services';
-import type { ProtectionPolicy } from '../../types/screenTime';
 import { getErrorCode } from '../../utils/getErrorCode';
 
 export const RESET_PENDING_KEY = 'resetPending';
-
-const EMPTY_POLICY: ProtectionPolicy = {
-  version: 1,
-  enforcementEndsAt: null,
-  alwaysAvailableTokens: [],
-  blocks: [],
-  limits: [],
-  focus: null,
-};
 
 export class ResetIncompleteError extends Error {
   name = 'ResetIncompleteError';
