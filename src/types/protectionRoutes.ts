@@ -1,9 +1,16 @@
+import type { Selection } from './screenTime';
+
 export type ProtectionRouteParams = {
-  TimeBlockEditor: { timeBlockId?: string } | undefined;
-  DailyLimitEditor: { dailyLimitId?: string } | undefined;
-  Permission: undefined;
+  /** Without an id the editor creates a rule, starting from `pickedSelection`. */
+  TimeBlockEditor: { timeBlockId?: string; pickedSelection?: Selection } | undefined;
+  DailyLimitEditor: { dailyLimitId?: string; pickedSelection?: Selection } | undefined;
+  AlwaysAvailable: undefined;
+  /** `isForPicker` returns to the previous screen after approval, instead of continuing the setup. */
+  Permission: { isForPicker: boolean } | undefined;
   Plan: undefined;
   ChooseApps: undefined;
-  /** The change delay: its setting, and the unlock request that a guarded action needs. */
+  SetupResult: undefined;
   ChangeDelay: undefined;
+  /** The unlock request that a guarded command needs. */
+  Unlock: undefined;
 };

@@ -1,3 +1,6 @@
-import type { ScreenDefinitions } from '../ScreenDefinitions';
+import { UnlockScreen } from '../../screens/rules/UnlockScreen';
+import { SLIDE_UP, type ScreenDefinitions } from '../ScreenDefinitions';
 
-export const protectionScreens: ScreenDefinitions = {};
+export const protectionScreens: ScreenDefinitions = {
+  Unlock: { getComponent: () => UnlockScreen, options: SLIDE_UP },
+};

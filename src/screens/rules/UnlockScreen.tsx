@@ -1,0 +1,83 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { UNLOCK_DURATION_MINUTES } from '../../constants/protection';
+import { COLORS, TONES } from '../../constants/theme';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { cancelUnlock, requestUnlock } from '../../store/rules/changeDelay';
+import { selectRulesSettings } from '../../store/rules/selectors';
+import { formatMinutesInWords } from '../../utils/formatTime';
+import { UnlockCountdown } from './UnlockCountdown';
+import { useFormatUpcomingTime } from './useFormatUpcomingTime';
+import { useUnlockPhase } from './useUnlockPhase';
+
+export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const formatUpcomingTime = useFormatUpcomingTime();
+  const { unlockDelayMinutes } = useAppSelector(selectRulesSettings);
+  const phase = useUnlockPhase();
+  const header = <ScreenHeader dismissKind="collapse" />;
+
+  const renderFooter = (cancelLabel: string, closeLabel: string) => (
+    <ButtonRow>
+      <Button label={cancelLabel} variant="neutral" onPress={() => dispatch(cancelUnlock())} />
+      <Button label={closeLabel} onPress={navigation.goBack} />
+    </ButtonRow>
+  );
+
+  switch (phase.status) {
+    case 'off':
+      return (
+        <Screen header={header} footer={<Button label="Continue" onPress={navigation.goBack} />}>
+          <EmptyState icon={LockKeyholeOpen} title="Nothing is locked" message="The change delay is off." />
+        </Screen>
+      );
+    case 'locked':
+      return (
+        <Screen
+          header={header}
+          footer={
+            <>
+              <Button label="Request an unlock" onPress={() => dispatch(requestUnlock())} />
+              <Button label="Leave things as they are" variant="neutral" onPress={navigation.goBack} />
+            </>
+          }
+        >
+          <EmptyState
+            icon={LockKeyhole}
+            tone="information"
+            title="This change has to wait"
+            message={`You set a delay of ${formatMinutesInWords(unlockDelayMinutes)}. Ask now, and after that you have ${UNLOCK_DURATION_MINUTES} minutes to make changes.`}
+          />
+        </Screen>
+      );
+    case 'waiting':
+      return (
+        <Screen header={header} footer={renderFooter('Cancel request', 'Done')}>
+          <UnlockCountdown
+            title={`Unlocks at ${formatUpcomingTime(phase.endsAt)}`}
+            message={`You can close Quietline meanwhile. Come back within ${UNLOCK_DURATION_MINUTES} minutes of that time.`}
+            totalMinutes={unlockDelayMinutes}
+            color={TONES.information.text}
+          />
+        </Screen>
+      );
+    case 'unlocked':
+      return (
+        <Screen header={header} footer={renderFooter('Lock now', 'Continue')}>
+          <UnlockCountdown
+            title="Your rules are unlocked"
+            message={`Make your changes before ${formatUpcomingTime(phase.endsAt)}.`}
+            totalMinutes={UNLOCK_DURATION_MINUTES}
+            color={COLORS.accent}
+          />
+        </Screen>
+      );
+  }
+}
