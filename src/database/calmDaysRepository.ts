@@ -5,23 +5,22 @@ import type { SqlExecutor } from './SqlDriver';
 
 type CalmDayRow = Omit<CalmDay, 'calm' | 'hadActiveRules'> & { calm: number; hadActiveRules: number };
 
-async function readDateRange(sql: SqlExecutor, condition: string): Promise<DateRange | null> {
+/** Every date in the range has a row. */
+export async function readRecordedRange(sql: SqlExecutor): Promise<DateRange | null> {
   // SQLite reads min or max from the end of an index only when it is the query's single aggregate.
   const [range] = await sql.queryRows<DateRange | { firstDate: null }>(
-    `SELECT (SELECT min(local_date) FROM calm_days WHERE ${condition}) AS firstDate,
-            (SELECT max(local_date) FROM calm_days WHERE ${condition}) AS lastDate`,
+    `SELECT (SELECT min(local_date) FROM calm_days) AS firstDate,
+       (SELECT max(local_date) FROM calm_days) AS lastDate`,
   );
   return range?.firstDate ? range : null;
 }
 
-/** Every date in the range has a row. */
-export function readRecordedRange(sql: SqlExecutor): Promise<DateRange | null> {
-  return readDateRange(sql, 'TRUE');
-}
-
-/** The smallest range that holds every row whose totals need recomputing. */
-export function readStaleRange(sql: SqlExecutor): Promise<DateRange | null> {
-  return readDateRange(sql, 'is_stale = 1');
+/** The earliest date whose totals need recomputing. */
+export async function readFirstStaleDate(sql: SqlExecutor): Promise<LocalDate | null> {
+  const [row] = await sql.queryRows<{ date: LocalDate | null }>(
+    'SELECT min(local_date) AS date FROM calm_days WHERE is_stale = 1',
+  );
+  return row?.date ?? null;
 }
 
 export async function listCalmDays(sql: SqlExecutor, { firstDate, lastDate }: DateRange): Promise<CalmDay[]> {
@@ -80,7 +79,7 @@ export function markRulesActive(sql: SqlExecutor, date: LocalDate): Promise<void
   );
 }
 
-/** Also clears the stale mark. */
+/** Also clears the stale mark. A date without a row is skipped. */
 export function updateDayTotals(sql: SqlExecutor, days: Omit<CalmDay, 'hadActiveRules'>[]): Promise<void> {
   return sql.execute(
     `UPDATE calm_days SET is_stale = 0, calm = value ->> 'calm', focus_minutes = value ->> 'focusMinutes',

@@ -1,4 +1,13 @@
+import type { BorrowGrant } from './borrow';
+import type { FocusSession } from './focus';
+import type { Breach } from './rules';
 import type { LocalDate } from './time';
+
+export interface DayRecords {
+  sessions: FocusSession[];
+  grants: BorrowGrant[];
+  breaches: Breach[];
+}
 
 export interface DayTotals {
   /** Includes sessions that were ended early. */

@@ -3,6 +3,7 @@ import type { LocalDate } from '../../types/time';
 import { addLocalDays, getWeekday } from '../../utils/localTime';
 
 export const DAYS_PER_WEEK = 7;
+export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 /** Both dates are inclusive. */
 export interface DateRange {
@@ -56,4 +57,19 @@ export function buildMonthGrid(monthStart: LocalDate): (LocalDate | null)[][] {
     rows.push(dates.map(date => (date >= monthStart && date <= lastDate ? date : null)));
   }
   return rows;
+}
+
+export interface Run {
+  startIndex: number;
+  length: number;
+}
+
+/** The runs of consecutive true values. */
+export function findRuns(flags: boolean[]): Run[] {
+  return flags.flatMap((flag, startIndex) => {
+    const startsRun = flag && !flags[startIndex - 1];
+    return startsRun
+      ? [{ startIndex, length: [...flags, false].indexOf(false, startIndex) - startIndex }]
+      : [];
+  });
 }

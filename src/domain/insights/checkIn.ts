@@ -1,6 +1,8 @@
 import Joi from 'joi';
 import type { CheckInChange, CheckInDraft, Mood } from '../../types/insights';
+import type { LocalDate } from '../../types/time';
 import { createTextSchema } from '../validation';
+import { addWeeks } from './calendar';
 
 export const MAX_NOTE_LENGTH = 500;
 
@@ -26,3 +28,8 @@ export const checkInSchema = Joi.object<CheckInDraft>({
     .items(Joi.valid(...CHECK_IN_CHANGES))
     .unique(),
 });
+
+/** A check-in looks back at the previous week. In the week of `firstDate` there is none, so at its own. */
+export function getReviewedWeekStart(weekStart: LocalDate, firstDate: LocalDate): LocalDate {
+  return firstDate < weekStart ? addWeeks(weekStart, -1) : weekStart;
+}

@@ -9,7 +9,7 @@ import type { InsightsSummary } from './slice';
 export async function readSummary(sql: SqlExecutor, clock: Clock): Promise<InsightsSummary> {
   const today = getLocalDate(clock.now(), clock.getTimeZone());
   return {
-    firstDate: (await readRecordedRange(sql))?.firstDate ?? null,
+    recordedRange: await readRecordedRange(sql),
     latestNonCalmDates: await listLatestNonCalmDates(sql, today),
     checkedInWeekStart: (await readCheckIn(sql, getWeekStart(today)))?.weekStart ?? null,
   };

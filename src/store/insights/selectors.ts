@@ -6,7 +6,9 @@ import type { RootState } from '../types';
 
 /** The date of onboarding. The first stored row fixes it, so a later change of time zone does not move it. */
 export function selectFirstDate(state: RootState, now: number, timeZone: string): LocalDate {
-  return state.insights.firstDate ?? getLocalDate(state.app.onboardingCompletedAt ?? now, timeZone);
+  return (
+    state.insights.recordedRange?.firstDate ?? getLocalDate(state.app.onboardingCompletedAt ?? now, timeZone)
+  );
 }
 
 export function selectCurrentStreak(state: RootState, now: number, timeZone: string): number {

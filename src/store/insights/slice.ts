@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { DateRange } from '../../domain/insights/calendar';
 import type { LocalDate } from '../../types/time';
 import { pauseOutcomeRecorded } from '../app/recordPauseOutcome';
 
 /** What Home needs. Its size does not depend on the length of the history. */
 export interface InsightsSummary {
   /** Null until the first calm-day row is stored. */
-  firstDate: LocalDate | null;
+  recordedRange: DateRange | null;
   /** Newest first. */
   latestNonCalmDates: LocalDate[];
   /** The current week's Monday, if that week has a check-in. */
@@ -15,13 +16,15 @@ export interface InsightsSummary {
 interface InsightsState extends InsightsSummary {
   /** Increases when the history in SQLite may have changed, so that screens query it again. */
   revision: number;
+  hasRefreshFailed: boolean;
 }
 
 const initialState: InsightsState = {
-  firstDate: null,
+  recordedRange: null,
   latestNonCalmDates: [],
   checkedInWeekStart: null,
   revision: 0,
+  hasRefreshFailed: false,
 };
 
 export const insightsSlice = createSlice({
@@ -29,9 +32,13 @@ export const insightsSlice = createSlice({
   initialState,
   reducers: {
     summaryLoaded: (state, action: PayloadAction<InsightsSummary>) => ({
+      ...state,
       ...action.payload,
       revision: state.revision + 1,
     }),
+    refreshEnded(state, action: PayloadAction<{ hasFailed: boolean }>) {
+      state.hasRefreshFailed = action.payload.hasFailed;
+    },
   },
   extraReducers: builder =>
     builder.addCase(pauseOutcomeRecorded, state => {
@@ -39,4 +46,4 @@ export const insightsSlice = createSlice({
     }),
 });
 
-export const { summaryLoaded } = insightsSlice.actions;
+export const { summaryLoaded, refreshEnded } = insightsSlice.actions;
