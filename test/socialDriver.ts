@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { FilterKey } from '../src/types/filters';
 import type { NavigationCause } from '../src/types/social';
+import type { FakeServices } from './fakes/createFakeServices';
 import type { FakePage } from './fakes/FakeSiteView';
 import { applyChange, press, renderApp } from './renderApp';
 
@@ -33,4 +34,13 @@ export function reportHealth(
 ) {
   const data = JSON.stringify({ type: 'filterHealth', filterKey, isWorking });
   return applyChange(() => getPage().getProps().onMessage({ senderUrl, data }));
+}
+
+export function tapWidgetRow({ launcher }: FakeServices, label: string) {
+  const entry = launcher.getLauncherFile()?.entries.find(candidate => candidate.label === label);
+  return applyChange(() => launcher.tapWidgetRow(entry?.id ?? ''));
+}
+
+export function getTileStatus(name: string): string {
+  return screen.getByRole('button', { name }).props.accessibilityHint;
 }

@@ -1,14 +1,6 @@
-import { expect, test, type PreviewPage } from '../../test/e2e/fixtures';
+import { expect, test } from '../../test/e2e/fixtures';
+import { followLink, openHub } from '../../test/e2e/socialPages';
 import { capture } from './capture';
-
-async function openHub(app: PreviewPage, scenarios: string[] = []) {
-  await app.open({ scenarios: ['onboarded', ...scenarios] });
-  await app.press('Social', 'tab');
-}
-
-function followLink(app: PreviewPage, name: string) {
-  return app.phone.frameLocator('iframe').getByRole('link', { name }).first().click();
-}
 
 test('social hub and sheets', async ({ app }) => {
   await openHub(app);
@@ -60,4 +52,20 @@ test('social feeds and links', async ({ app }) => {
   await capture(app, 'social-browser-messages');
   await followLink(app, 'Tide times');
   await capture(app, 'social-browser-external-link');
+});
+
+test('social platforms closed by rules', async ({ app }) => {
+  await openHub(app, ['activeProtection', 'eveningBlock', 'lateEvening', 'reachedVideoLimit']);
+  await capture(app, 'social-hub-closed');
+  await app.press('TikTok filters');
+  await capture(app, 'social-sheet-closed');
+  await app.phone.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+  await app.press('Instagram');
+  await capture(app, 'social-browser-closed');
+});
+
+test('social first-open choice', async ({ app }) => {
+  await app.open({ scenarios: ['onboarded', 'instagramEntry', 'activePlan'] });
+  await app.press('Instagram');
+  await capture(app, 'social-first-open');
 });

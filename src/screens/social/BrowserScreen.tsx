@@ -30,10 +30,10 @@ export function BrowserScreen({ navigation, route: { params } }: ScreenProps<'Br
   if (closure) {
     return (
       <Screen
-        header={<ScreenHeader dismissKind="close" />}
+        header={<ScreenHeader title={name} dismissKind="close" />}
         footer={<Button label="Done" onPress={navigation.goBack} />}
       >
-        <EmptyState icon={Lock} tone="success" title={`${name} is closed`} message={closure.reasonText} />
+        <EmptyState icon={Lock} tone="success" title={closure.statusText} message={closure.reasonText} />
       </Screen>
     );
   }

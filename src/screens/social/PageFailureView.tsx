@@ -15,7 +15,7 @@ const STATES = {
   offline: {
     icon: WifiOff,
     title: 'No connection',
-    message: 'This page loads as soon as you’re back online.',
+    message: 'It will load once you’re back online.',
   },
   loadFailed: {
     icon: CloudOff,
@@ -25,7 +25,7 @@ const STATES = {
   terminated: {
     icon: TriangleAlert,
     title: 'This page stopped',
-    message: 'iOS closed it, most likely to free memory. You’re still signed in.',
+    message: 'iOS closed it, most likely to free memory.',
   },
 };
 

@@ -1,5 +1,4 @@
 import Lock from 'lucide-react-native/icons/lock';
-import Send from 'lucide-react-native/icons/send';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,8 +21,7 @@ import { usePlatformClosure } from './usePlatformClosure';
 
 interface PlatformTileProps {
   platform: Platform;
-  /** Without `url`, the website's home page opens. */
-  onOpen(url?: string): void;
+  onOpen(): void;
   onShowFilters(): void;
 }
 
@@ -48,7 +46,7 @@ function useTileStatus(platform: Platform): { text: string; color?: string; isCl
 }
 
 export function PlatformTile({ platform, onOpen, onShowFilters }: PlatformTileProps): ReactElement {
-  const { name, messagesUrl } = SITES[platform];
+  const { name } = SITES[platform];
   const status = useTileStatus(platform);
   const isLargeText = useIsLargeText();
 
@@ -68,24 +66,14 @@ export function PlatformTile({ platform, onOpen, onShowFilters }: PlatformTilePr
           </AppText>
         </View>
       </Touchable>
-      <View style={styles.actions}>
-        {messagesUrl && !status.isClosed && (
-          <IconButton
-            label={`${name} messages`}
-            icon={Send}
-            size={18}
-            color={COLORS.textMuted}
-            onPress={() => onOpen(messagesUrl)}
-          />
-        )}
-        <IconButton
-          label={`${name} filters`}
-          icon={SlidersHorizontal}
-          size={18}
-          color={COLORS.textMuted}
-          onPress={onShowFilters}
-        />
-      </View>
+      <IconButton
+        label={`${name} filters`}
+        icon={SlidersHorizontal}
+        size={18}
+        color={COLORS.textMuted}
+        style={styles.filtersButton}
+        onPress={onShowFilters}
+      />
     </Card>
   );
 }
@@ -94,7 +82,7 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', padding: 0 },
   wideTile: { flexBasis: '100%' },
   closedTile: { backgroundColor: COLORS.screen },
-  content: { flexGrow: 1, gap: SPACING.section, padding: SPACING.card, paddingRight: SPACING.gap },
+  content: { flexGrow: 1, gap: 12, padding: SPACING.card, paddingRight: SPACING.gap },
   texts: { gap: 2 },
-  actions: { position: 'absolute', top: 12, right: 4, flexDirection: 'row' },
+  filtersButton: { position: 'absolute', top: 12, right: 4 },
 });

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { applyChange, press, restartApp } from '../../../test/renderApp';
-import { getPage, queryPage, renderHub, reportHealth } from '../../../test/socialDriver';
+import { getPage, getTileStatus, queryPage, renderHub, reportHealth } from '../../../test/socialDriver';
 import { buildPageScript } from '../../domain/social/buildPageScript';
 import { SAVE_ERROR_MESSAGE } from '../../store/defineCommand';
 
 const getSwitch = (name: string) => screen.getByRole('switch', { name });
-const getTileStatus = (name: string) => screen.getByRole('button', { name }).props.accessibilityHint;
 
 test('feeds, short videos and recommendations start on wherever they are offered', async () => {
   await renderHub();
@@ -65,7 +64,7 @@ test('a failed write leaves the switch as it was and says so', async () => {
   expect(screen.getByText(SAVE_ERROR_MESSAGE, { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-test('a tile’s shortcut opens the messages, on the platforms that have them', async () => {
+test('a shortcut opens the messages, on the platforms that have them', async () => {
   await renderHub();
   expect(screen.queryByRole('button', { name: 'YouTube messages' })).toBeNull();
 

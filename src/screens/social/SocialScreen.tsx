@@ -1,9 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { PageTitle } from '../../components/PageTitle';
+import { Section } from '../../components/Section';
 import { TabScreen } from '../../components/TabScreen';
 import { SPACING } from '../../constants/theme';
 import { PLATFORMS } from '../../domain/social/sites';
@@ -11,6 +11,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { Platform } from '../../types/filters';
 import { FilterSheet } from './FilterSheet';
+import { MessagesChip } from './MessagesChip';
 import { OpenPlatformButton } from './OpenPlatformButton';
 import { PlatformTile } from './PlatformTile';
 
@@ -45,15 +46,18 @@ export function SocialScreen(): ReactElement {
           <PlatformTile
             key={platform}
             platform={platform}
-            onOpen={url => handleOpen(platform, url)}
+            onOpen={() => handleOpen(platform)}
             onShowFilters={() => setSheet({ platform, isOpen: true })}
           />
         ))}
       </View>
-      <AppText variant="caption">
-        Filters apply to the websites you open here, not to their apps. Anything sent to you by link still
-        opens.
-      </AppText>
+      <Section title="Straight to messages">
+        <View style={styles.chips}>
+          {PLATFORMS.map(platform => (
+            <MessagesChip key={platform} platform={platform} onOpen={url => handleOpen(platform, url)} />
+          ))}
+        </View>
+      </Section>
       <FilterSheet {...sheet} onClose={closeSheet}>
         <OpenPlatformButton platform={sheet.platform} onPress={() => handleOpen(sheet.platform)} />
       </FilterSheet>
@@ -63,4 +67,5 @@ export function SocialScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gapLarge },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap },
 });

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Chip } from '../../components/Chip';
+import { PLATFORM_ICONS } from '../../components/social/platformIcons';
+import { SITES } from '../../domain/social/sites';
+import type { Platform } from '../../types/filters';
+
+interface MessagesChipProps {
+  platform: Platform;
+  onOpen(url: string): void;
+}
+
+/** Renders nothing for a platform without messages. */
+export function MessagesChip({ platform, onOpen }: MessagesChipProps): ReactElement | null {
+  const { name, messagesUrl } = SITES[platform];
+  return messagesUrl ? (
+    <Chip
+      label={name}
+      accessibilityLabel={`${name} messages`}
+      icon={PLATFORM_ICONS[platform]}
+      onPress={() => onOpen(messagesUrl)}
+    />
+  ) : null;
+}
