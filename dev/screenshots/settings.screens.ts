@@ -7,7 +7,7 @@ async function openSettings(app: PreviewPage, scenarios: string[] = []): Promise
 }
 
 test('settings and data reset', async ({ app }) => {
-  await openSettings(app, ['feedbackInEveryStatus']);
+  await openSettings(app, ['activeProtection', 'feedbackInEveryStatus']);
   await capture(app, 'settings');
   await app.getByText(/^Quietline 1/).evaluate(element => element.scrollIntoView({ block: 'center' }));
   await capture(app, 'settings-end');
@@ -15,8 +15,18 @@ test('settings and data reset', async ({ app }) => {
   await capture(app, 'settings-reset');
 });
 
+test('unfinished data reset', async ({ app }) => {
+  await openSettings(app);
+  await app.useServices(({ notifications }) => notifications.rejectNextCall('cancelAll'));
+  await app.press('Reset all data');
+  await app.press('Erase everything');
+  await app.getByText('The reset didn’t finish').waitFor();
+  await capture(app, 'settings-reset-unfinished');
+});
+
 test('privacy, terms and licences', async ({ app }) => {
   await openSettings(app);
+  await capture(app, 'settings-free');
   await app.press('Privacy');
   await capture(app, 'settings-privacy');
   await app.press('Back');

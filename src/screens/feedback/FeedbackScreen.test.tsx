@@ -15,6 +15,14 @@ test('sends the trimmed message without logs by default, and lists it', async ()
   expect(screen.getByText('Sent')).toBeOnTheScreen();
 });
 
+test('opens with one tap from Home', async () => {
+  await renderApp();
+
+  await press('Send feedback');
+
+  expect(screen.getByLabelText('Your message')).toBeOnTheScreen();
+});
+
 test('refuses a blank message', async () => {
   const { feedbackApi } = await renderApp();
 

@@ -17,13 +17,13 @@ export function GuidesSection(): ReactElement {
       <ListCard>
         <ListRow
           title="Add the widget"
-          subtitle={isGuideDone.widget ? 'Done' : 'Put the launcher on your Home Screen'}
+          subtitle={isGuideDone.widget ? 'Done' : 'Your list, on the Home Screen'}
           icon={LayoutGrid}
           onPress={() => navigation.navigate('WidgetGuide')}
         />
         <ListRow
-          title="Clear your Home Screen"
-          subtitle={isGuideDone.homeScreen ? 'Done' : 'Pages, wallpaper and dock'}
+          title="Hide pages"
+          subtitle={isGuideDone.homeScreen ? 'Done' : 'Leave only what you need'}
           icon={Smartphone}
           onPress={() => navigation.navigate('HomeScreenGuide')}
         />

@@ -5,18 +5,18 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { TextButton } from '../../components/TextButton';
 import { COLORS } from '../../constants/theme';
-import { useAppDispatch } from '../../hooks/useAppStore';
+import { useGuardedCommand } from '../../hooks/useGuardedCommand';
 import { requestDataReset } from '../../store/reset/requestDataReset';
 import { UnsentFeedbackNotice } from './UnsentFeedbackNotice';
 
 export function ResetDataRow(): ReactElement {
-  const dispatch = useAppDispatch();
+  const dispatchGuarded = useGuardedCommand();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const handleClose = () => setIsConfirming(false);
   const handleConfirm = () => {
     handleClose();
-    dispatch(requestDataReset());
+    dispatchGuarded(requestDataReset());
   };
 
   return (
