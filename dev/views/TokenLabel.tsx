@@ -3,14 +3,17 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../src/components/AppText';
-import { IconTile } from '../../src/components/IconTile';
+import { COLORS, RADII } from '../../src/constants/theme';
 import type { TokenLabelProps } from '../../src/services/NativeViews';
 import { getTokenName } from '../../test/fakes/screenTime/fakeTokens';
 
 export function TokenLabel({ token, kind, style }: TokenLabelProps): ReactElement {
+  const Icon = kind === 'application' ? AppWindow : LayoutGrid;
   return (
     <View style={[styles.row, style]}>
-      <IconTile icon={kind === 'application' ? AppWindow : LayoutGrid} />
+      <View style={styles.icon}>
+        <Icon size={16} color={COLORS.textSecondary} />
+      </View>
       <AppText variant="row" maxScale={1.5} numberOfLines={1}>
         {getTokenName(token)}
       </AppText>
@@ -19,5 +22,6 @@ export function TokenLabel({ token, kind, style }: TokenLabelProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  icon: { padding: 6, borderRadius: RADII.segment, backgroundColor: COLORS.inputBorder },
 });

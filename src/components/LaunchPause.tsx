@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { COLORS, SPACING } from '../constants/theme';
+import { COLORS } from '../constants/theme';
 import { SECOND_MS } from '../constants/time';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useClockSelector } from '../hooks/useClockSelector';
@@ -8,6 +7,7 @@ import { useServices } from '../hooks/useServices';
 import { recordPauseOutcome } from '../store/app/recordPauseOutcome';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { CountdownLayout } from './CountdownLayout';
 import { ProgressRing } from './ProgressRing';
 import { Screen } from './Screen';
 
@@ -55,24 +55,13 @@ export function LaunchPause({
         </>
       }
     >
-      <View style={styles.content}>
-        <View style={styles.texts}>
-          <AppText variant="sheetTitle" role="heading" align="center">
-            Take a breath
-          </AppText>
-          <AppText align="center">Do you still want to open {subjectName}?</AppText>
-        </View>
+      <CountdownLayout title="Take a breath" subtitle={`Do you still want to open ${subjectName}?`}>
         <ProgressRing fraction={remainingSeconds / delaySeconds} size={220} color={COLORS.textFaint}>
           <AppText variant="hero" role="timer">
             {remainingSeconds}
           </AppText>
         </ProgressRing>
-      </View>
+      </CountdownLayout>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: 2 * SPACING.section },
-  texts: { gap: SPACING.gapSmall },
-});

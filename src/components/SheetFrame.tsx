@@ -13,14 +13,24 @@ export interface SheetFrameProps {
   isOpen: boolean;
   title: string;
   message?: string;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
   onClose(): void;
 }
 
 /** The scrim and the sliding panel of `Sheet`. */
-export function SheetFrame({ isOpen, title, message, children, onClose }: SheetFrameProps): ReactElement {
+export function SheetFrame({
+  isOpen,
+  title,
+  message,
+  footer,
+  children,
+  onClose,
+}: SheetFrameProps): ReactElement {
   const { height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const bottomPadding = insets.bottom + 12;
   const offset = useSharedValue(height);
 
   useEffect(() => {
@@ -71,7 +81,7 @@ export function SheetFrame({ isOpen, title, message, children, onClose }: SheetF
           </GestureDetector>
           <FormScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
+            contentContainerStyle={[styles.content, { paddingBottom: footer ? 0 : bottomPadding }]}
           >
             {message ? (
               <AppText align="center" style={styles.message}>
@@ -80,6 +90,7 @@ export function SheetFrame({ isOpen, title, message, children, onClose }: SheetF
             ) : null}
             {children}
           </FormScrollView>
+          {footer ? <View style={[styles.content, { paddingBottom: bottomPadding }]}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

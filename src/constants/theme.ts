@@ -86,7 +86,7 @@ export const TEXT_VARIANTS = {
   },
   barTitle: { style: { fontSize: 17, lineHeight: 22, fontWeight: '700' }, color: COLORS.text, maxScale: 2 },
   button: { style: { fontSize: 16, lineHeight: 21, fontWeight: '600' }, color: COLORS.text, maxScale: 1.5 },
-  row: { style: { fontSize: 16, lineHeight: 21, fontWeight: '500' }, color: COLORS.text, maxScale: 2 },
+  row: { style: { fontSize: 16, lineHeight: 21, fontWeight: '500' }, color: COLORS.text, maxScale: 1.75 },
   body: { style: { fontSize: 15, lineHeight: 21 }, color: COLORS.textMuted, maxScale: 2 },
   label: { style: { fontSize: 13, lineHeight: 18, fontWeight: '600' }, color: COLORS.text, maxScale: 2 },
   caption: { style: { fontSize: 13, lineHeight: 18 }, color: COLORS.textFaint, maxScale: 2 },

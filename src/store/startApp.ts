@@ -8,11 +8,9 @@ import { createSerialQueue } from '../utils/createSerialQueue';
 import { getErrorCode } from '../utils/getErrorCode';
 import { appLifecycle } from './app/lifecycle';
 import { appForegrounded, restartRequested, toastRequested } from './app/slice';
-import { borrowLifecycle } from './borrow/lifecycle';
 import { createRootReducer } from './createRootReducer';
 import { SAVE_ERROR_MESSAGE } from './defineCommand';
 import { feedbackLifecycle } from './feedback/lifecycle';
-import { focusLifecycle } from './focus/lifecycle';
 import { insightsLifecycle } from './insights/lifecycle';
 import { launcherLifecycle } from './launcher/lifecycle';
 import { planLifecycle } from './plan/lifecycle';
@@ -26,8 +24,6 @@ const LIFECYCLES: FeatureLifecycle[] = [
   appLifecycle,
   planLifecycle,
   rulesLifecycle,
-  focusLifecycle,
-  borrowLifecycle,
   socialLifecycle,
   launcherLifecycle,
   insightsLifecycle,

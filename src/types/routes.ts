@@ -22,8 +22,8 @@ export type RouteParams = LauncherRouteParams &
     HomeScreenGuide: undefined;
     ConnectionGuide: { entryId?: string } | undefined;
     Focus: undefined;
-    /** `hasPaused` skips Borrow's pause, because a launcher entry's pause has just ended. */
-    Borrow: { hasPaused?: boolean } | undefined;
+    FocusSettings: undefined;
+    Borrow: undefined;
     BorrowSettings: undefined;
     Feedback: { platform: Platform; filterKey: FilterKey } | undefined;
     FeedbackList: undefined;

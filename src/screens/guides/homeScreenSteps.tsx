@@ -16,6 +16,7 @@ import {
 } from '../../components/guides/shapes';
 import { COLORS } from '../../constants/theme';
 import { PageOverviewDrawing } from './PageOverviewDrawing';
+import { WallpaperButton } from './WallpaperButton';
 
 const dock = <Panel x={8} y={294} width={204} height={58} radius={28} />;
 
@@ -83,6 +84,7 @@ export const HOME_SCREEN_STEPS: GuideStep[] = [
   {
     title: 'Match the wallpaper',
     text: 'Save an image in your design’s colour and set it as your wallpaper, and the widget’s edges fade away. The blank Spacer widget moves your list down the page.',
+    controls: <WallpaperButton />,
     picture: (
       <PhoneDrawing>
         <Rect

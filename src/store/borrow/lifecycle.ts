@@ -1,3 +1,0 @@
-import type { FeatureLifecycle } from '../types';
-
-export const borrowLifecycle: FeatureLifecycle = {};
