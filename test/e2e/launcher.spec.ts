@@ -32,7 +32,10 @@ test('Acceptance check 1: onboarding with 3 apps shows the 3 labels in order', a
   expect(await readWidgetLabels(app)).toEqual({ Everyday: ['Spotify', 'Phone', 'Camera'] });
 });
 
-test('Acceptance check 2: entry 2 renamed to "Maps" and dragged to the top comes first', async ({ app, page }) => {
+test('Acceptance check 2: entry 2 renamed to "Maps" and dragged to the top comes first', async ({
+  app,
+  page,
+}) => {
   await finishOnboarding(app, ['Phone', 'Google Maps', 'Notes']);
   await app.press('Apps');
 
@@ -53,10 +56,13 @@ test('Acceptance check 2: entry 2 renamed to "Maps" and dragged to the top comes
   await expect(getPreviewRows(app)).toHaveText(['Maps', 'Phone', 'Notes']);
 });
 
-test('Acceptance check 3: size 24, centred, white on black, saved as "Night", reaches the widget', async ({ app }) => {
+test('Acceptance check 3: size 24, centred, white on black, saved as "Night", reaches the widget', async ({
+  app,
+}) => {
   await app.open();
   await app.press('Style');
 
+  await app.press('Paper', 'radio');
   const slider = app.getByRole('slider', 'Size');
   const { width, height } = (await slider.boundingBox())!;
   await slider.dragTo(slider, {
@@ -110,7 +116,9 @@ test('two designs keep different apps after a reload', async ({ app }) => {
   await app.reload();
 
   await expect(getPreviewRows(app)).toHaveText(['Phone', 'Music']);
-  await expect.poll(() => readWidgetLabels(app)).toEqual({ Everyday: ['Phone', 'Music'], 'Everyday 2': ['Phone', 'Slack'] });
+  await expect
+    .poll(() => readWidgetLabels(app))
+    .toEqual({ Everyday: ['Phone', 'Music'], 'Everyday 2': ['Phone', 'Slack'] });
 });
 
 test('an entry with a pause opens after the countdown', async ({ app }) => {
@@ -118,7 +126,9 @@ test('an entry with a pause opens after the countdown', async ({ app }) => {
   await app.press('Apps');
   await app.press('Options for Maps');
   await app.press('Pause before opening', 'switch');
-  await expect.poll(async () => findWidgetEntry(await readLauncherFile(app), 'Maps').action.type).toBe('openRoute');
+  await expect
+    .poll(async () => findWidgetEntry(await readLauncherFile(app), 'Maps').action.type)
+    .toBe('openRoute');
   await app.reload();
 
   await tapWidgetRow(app, 'Maps');

@@ -91,8 +91,8 @@ export function CatalogList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.gutter, paddingBottom: FADE_HEIGHT },
+  content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap, paddingBottom: FADE_HEIGHT },
   emptyContent: { paddingHorizontal: SPACING.gutter },
-  firstTitle: { paddingTop: SPACING.gap, paddingBottom: 4 },
+  firstTitle: { paddingTop: 4, paddingBottom: 4 },
   title: { paddingTop: 28, paddingBottom: 4 },
 });

@@ -74,7 +74,12 @@ export function CatalogPicker({
         onClose={() => setCustomType(null)}
       >
         {customType && (
-          <CustomEntryForm targetType={customType} initialLabel={query.trim()} onSubmit={handleAddCustom} />
+          <CustomEntryForm
+            key={customType}
+            targetType={customType}
+            initialLabel={query.trim()}
+            onSubmit={handleAddCustom}
+          />
         )}
       </Sheet>
     </>

@@ -30,7 +30,7 @@ export function WidgetPreview({
   onEntryPress,
   onEmptyPress,
 }: WidgetPreviewProps): ReactElement {
-  const layout = computeWidgetLayout(design, entries.length, size === 'fitRows' ? 'large' : size);
+  const layout = computeWidgetLayout(design, entries, size === 'fitRows' ? 'large' : size);
   const textStyle = {
     ...getFontStyle(design.fontName),
     color: design.textColor,

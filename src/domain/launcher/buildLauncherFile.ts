@@ -7,7 +7,7 @@ import { getTapAction, type OpenModes } from './entryActions';
 
 function buildWidgetDesign(design: Design, entries: LauncherEntry[]): WidgetDesign {
   const { id, name, alignment, textColor, backgroundColor } = design;
-  const entryIds = getDesignEntries(design, entries).map(entry => entry.id);
+  const rows = getDesignEntries(design, entries);
   return {
     id,
     name,
@@ -15,11 +15,11 @@ function buildWidgetDesign(design: Design, entries: LauncherEntry[]): WidgetDesi
     alignment,
     textColor,
     backgroundColor,
-    entryIds,
+    entryIds: rows.map(entry => entry.id),
     layouts: {
-      small: computeWidgetLayout(design, entryIds.length, 'small'),
-      medium: computeWidgetLayout(design, entryIds.length, 'medium'),
-      large: computeWidgetLayout(design, entryIds.length, 'large'),
+      small: computeWidgetLayout(design, rows, 'small'),
+      medium: computeWidgetLayout(design, rows, 'medium'),
+      large: computeWidgetLayout(design, rows, 'large'),
     },
   };
 }

@@ -7,7 +7,12 @@ test.each([
   ['Night 2', ['Night', 'Night 2'], 'Night 3'],
   ['🙂'.repeat(30), ['🙂'.repeat(30)], `${'🙂'.repeat(28)} 2`],
 ])('names "%s" beside %j "%s"', (name, takenNames, expectedName) => {
-  expect(getUniqueDesignName(name, takenNames.map(takenName => ({ name: takenName })))).toBe(expectedName);
+  expect(
+    getUniqueDesignName(
+      name,
+      takenNames.map(takenName => ({ name: takenName })),
+    ),
+  ).toBe(expectedName);
 });
 
 test('compares the entries of two drafts regardless of their order', () => {

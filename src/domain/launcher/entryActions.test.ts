@@ -3,12 +3,19 @@ import { createEntry } from './entries';
 import { getActionAfterPause, getTapAction, opensThroughShortcuts } from './entryActions';
 
 function createTestEntry(target: string, overrides: Partial<LauncherEntry> = {}) {
-  return { ...createEntry({ label: 'App', targetType: 'catalogApp', target, needsSetup: false }, 'id', 0), ...overrides };
+  return {
+    ...createEntry({ label: 'App', targetType: 'catalogApp', target, needsSetup: false }, 'id', 0),
+    ...overrides,
+  };
 }
 
 describe('getTapAction', () => {
   test('opens a catalogue app by its URL', () => {
-    expect(getTapAction(createTestEntry('maps'), {})).toEqual({ type: 'openUrl', url: 'maps://', universalLinksOnly: false });
+    expect(getTapAction(createTestEntry('maps'), {})).toEqual({
+      type: 'openUrl',
+      url: 'maps://',
+      universalLinksOnly: false,
+    });
   });
 
   test('does not let a catalogue app fall back to its website', () => {
@@ -24,7 +31,9 @@ describe('getTapAction', () => {
   test('percent-encodes a shortcut name', () => {
     const entry = createTestEntry('Tea & café?', { targetType: 'shortcut' });
 
-    expect(getTapAction(entry, {})).toMatchObject({ url: 'shortcuts://run-shortcut?name=Tea%20%26%20caf%C3%A9%3F' });
+    expect(getTapAction(entry, {})).toMatchObject({
+      url: 'shortcuts://run-shortcut?name=Tea%20%26%20caf%C3%A9%3F',
+    });
   });
 
   test.each([

@@ -73,7 +73,9 @@ test('adds a shortcut by its name', async () => {
   await enterText('Shortcut name', ' Lights & blinds ');
   await press('Add to launcher');
 
-  expect(readWidgetAction(services, 'Lights')).toMatchObject({ url: 'shortcuts://run-shortcut?name=Lights%20%26%20blinds' });
+  expect(readWidgetAction(services, 'Lights')).toMatchObject({
+    url: 'shortcuts://run-shortcut?name=Lights%20%26%20blinds',
+  });
 });
 
 test('refuses a 101st entry with a message', async () => {

@@ -48,9 +48,7 @@ export function CatalogScreen({ navigation, route }: ScreenProps<'Catalog'>): Re
     <Screen
       scrolls={false}
       header={<ScreenHeader title="Add apps" />}
-      footer={
-        <Button label={`Done with ${formatCount(entries.length, 'app')}`} onPress={navigation.goBack} />
-      }
+      footer={<Button label={`Done · ${formatCount(entries.length, 'app')}`} onPress={navigation.goBack} />}
     >
       <CatalogPicker
         pickedTargets={entries}

@@ -1,7 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { Scenario } from '../../../dev/Scenario';
 import { fullLauncher, onboarded } from '../../../dev/scenarios/launcher';
-import { getPreviewLabels, INITIAL_LABELS, readWidgetDesign, readWidgetLabels } from '../../../test/launcher/launcherScreen';
+import {
+  getPreviewLabels,
+  INITIAL_LABELS,
+  readWidgetDesign,
+  readWidgetLabels,
+} from '../../../test/launcher/launcherScreen';
 import { applyChange, enterText, press, renderApp, restartApp, setSlider } from '../../../test/renderApp';
 
 async function openEditor(...scenarios: Scenario[]) {
@@ -54,13 +59,16 @@ test('saves a new name and font to the same design', async () => {
 
 test('renders only the preview and the value during a slider drag', async () => {
   await openEditor();
-  const getControlProps = () => ['Spacing', 'Newsreader', 'Ink', 'Save'].map(label => screen.getByLabelText(label).props);
+  const getControlProps = () =>
+    ['Spacing', 'Newsreader', 'Ink', 'Save'].map(label => screen.getByLabelText(label).props);
   const previousProps = getControlProps();
 
   await applyChange(() => fireEvent(screen.getByLabelText('Size'), 'valueChange', 14));
 
   expect(screen.getByText('14 pt')).toBeOnTheScreen();
-  expect(within(screen.getByTestId('widget-preview')).getByText('Phone')).toHaveStyle({ fontSize: 14 * (200 / 354) });
+  expect(within(screen.getByTestId('widget-preview')).getByText('Phone')).toHaveStyle({
+    fontSize: 14 * (200 / 354),
+  });
   getControlProps().forEach((props, index) => expect(props).toBe(previousProps[index]));
 });
 

@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SPACING } from '../../constants/theme';
 import { getUniqueDesignName, hasSameContent } from '../../domain/launcher/designs';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -68,10 +69,17 @@ export function DesignEditorScreen({ route }: ScreenProps<'DesignEditor'>): Reac
         </>
       }
       footer={
-        <ButtonRow>
-          {!isNew && <Button label="Save as new" variant="neutral" onPress={() => setIsNaming(true)} />}
-          <Button label="Save" onPress={isNew ? () => setIsNaming(true) : handleSave} />
-        </ButtonRow>
+        <View style={styles.buttons}>
+          {!isNew && (
+            <Button
+              label="Save as new"
+              variant="neutral"
+              style={styles.button}
+              onPress={() => setIsNaming(true)}
+            />
+          )}
+          <Button label="Save" style={styles.button} onPress={isNew ? () => setIsNaming(true) : handleSave} />
+        </View>
       }
     >
       <TypographyControls
@@ -92,3 +100,9 @@ export function DesignEditorScreen({ route }: ScreenProps<'DesignEditor'>): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.gapLarge },
+  // Equal widths, until large text needs more for the longer label.
+  button: { flexGrow: 1, minWidth: '38%' },
+});

@@ -3,11 +3,12 @@ import { LaunchPause } from '../../components/LaunchPause';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { openEntry } from '../../store/launcher/openEntry';
-import { selectEntry } from '../../store/launcher/selectors';
+import { selectEntry, selectPauseSeconds } from '../../store/launcher/selectors';
 
 export function EntryPauseScreen({ navigation, route }: ScreenProps<'EntryPause'>): ReactElement | null {
   const dispatch = useAppDispatch();
   const entry = useAppSelector(state => selectEntry(state, route.params.entryId));
+  const delaySeconds = useAppSelector(state => (entry ? selectPauseSeconds(state, entry) : 0));
 
   useEffect(() => {
     if (!entry) {
@@ -29,7 +30,7 @@ export function EntryPauseScreen({ navigation, route }: ScreenProps<'EntryPause'
       // A tap on another paused entry replaces the route's parameters, and must restart the countdown.
       key={entry.id}
       subjectName={entry.label}
-      delaySeconds={entry.launchDelaySeconds}
+      delaySeconds={delaySeconds}
       onContinue={handleContinue}
       onBackOut={navigation.goBack}
     />

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import Sortable from 'react-native-sortables';
+import type { Scenario } from '../../../dev/Scenario';
 import { emptyLauncher, entryNeedingSetup, onboarded, severalDesigns } from '../../../dev/scenarios/launcher';
 import { getPreviewLabels, INITIAL_LABELS, readWidgetLabels } from '../../../test/launcher/launcherScreen';
 import { applyChange, enterText, press, renderApp, restartApp } from '../../../test/renderApp';
-import type { Scenario } from '../../../dev/Scenario';
 
 async function openEditor(...scenarios: Scenario[]) {
   const services = await renderApp({ scenarios: [onboarded, ...scenarios] });
@@ -32,7 +33,9 @@ test('Acceptance check 2: entry 2 renamed to "Maps" and dragged to the top comes
   await removeEntry('Notes');
 
   await renameEntry('Messages', 'Maps');
-  await applyChange(() => fireEvent(screen.getByTestId('drag-handle-Maps'), 'dragEnd', { fromIndex: 1, toIndex: 0 }));
+  await applyChange(() =>
+    fireEvent(screen.UNSAFE_getByType(Sortable.Grid), 'dragEnd', { fromIndex: 1, toIndex: 0 }),
+  );
   await restartApp(services);
 
   expect(getPreviewLabels()).toEqual(['Maps', 'Phone', 'Music']);

@@ -1,11 +1,21 @@
 import { screen } from '@testing-library/react-native';
+import type { Scenario } from '../../../dev/Scenario';
 import { instagramEntry, onboarded } from '../../../dev/scenarios/launcher';
 import { activePlan, deniedPermission } from '../../../dev/scenarios/protection';
-import type { Scenario } from '../../../dev/Scenario';
 import { readWidgetAction, tapWidgetRow } from '../../../test/launcher/launcherScreen';
 import { findWidgetEntry } from '../../../test/launcher/widgetContent';
-import { advanceClock, applyChange, closeApp, openApp, press, renderApp, restartApp, returnToApp, setSlider } from '../../../test/renderApp';
-import { setOpenMode, setPlatformDelay } from '../../store/social/commands';
+import {
+  advanceClock,
+  applyChange,
+  closeApp,
+  openApp,
+  press,
+  renderApp,
+  restartApp,
+  returnToApp,
+  setSlider,
+} from '../../../test/renderApp';
+import { setOpenMode, setPlatformLaunchDelay } from '../../store/social/commands';
 
 async function addPause(label: string, seconds: number) {
   await press('Apps');
@@ -74,7 +84,7 @@ describe('an entry with a pause', () => {
   test('runs once, for the longer time, when its website has a pause too', async () => {
     const pausedWebsite: Scenario = async store => {
       await store.dispatch(setOpenMode('instagram', 'inApp'));
-      await store.dispatch(setPlatformDelay('instagram', 30));
+      await store.dispatch(setPlatformLaunchDelay('instagram', 30));
     };
     const services = await renderApp({ scenarios: [onboarded, activePlan, instagramEntry, pausedWebsite] });
     await addPause('Instagram', 3);

@@ -23,7 +23,8 @@ export function PresetStep(): ReactElement {
   const { entryDrafts, presetName } = useAppSelector(state => state.preferences.onboarding);
   const [isSaving, setIsSaving] = useState(false);
   const tileWidth = Math.floor((useSafeAreaFrame().width - 2 * SPACING.gutter - SPACING.gap) / 2);
-  const scale = (tileWidth - 2 * (RING.width + RING.gap)) / WIDGET_DIMENSIONS.small.width;
+  const scale = (tileWidth - 2 * (RING.width + RING.gap)) / WIDGET_DIMENSIONS.large.width;
+  const ringRadius = RADII.widget * scale + RING.gap + RING.width;
   const entries = entryDrafts.map(({ label }, index) => ({ id: String(index), label }));
 
   // The launcher is stored before the guide, so that a widget added during the guide already shows it.
@@ -61,8 +62,10 @@ export function PresetStep(): ReactElement {
             style={[styles.tile, { width: tileWidth }]}
             onPress={() => dispatch(onboardingProgressed({ presetName: name }))}
           >
-            <View style={[styles.ring, name === presetName && styles.selectedRing]}>
-              <WidgetPreview design={PRESETS[name]} entries={entries} size="small" scale={scale} />
+            <View
+              style={[styles.ring, { borderRadius: ringRadius }, name === presetName && styles.selectedRing]}
+            >
+              <WidgetPreview design={PRESETS[name]} entries={entries} size="large" scale={scale} />
             </View>
             <AppText
               variant="label"
@@ -84,7 +87,6 @@ const styles = StyleSheet.create({
   ring: {
     padding: RING.gap,
     borderWidth: RING.width,
-    borderRadius: RADII.widget + RING.gap + RING.width,
     borderColor: COLORS.transparent,
   },
   selectedRing: { borderColor: COLORS.accentText },

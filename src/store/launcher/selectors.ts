@@ -2,8 +2,11 @@ import { createSelector } from '@reduxjs/toolkit';
 import { INITIAL_DESIGN } from '../../constants/launcher';
 import { buildLauncherFile } from '../../domain/launcher/buildLauncherFile';
 import { getDesignEntries } from '../../domain/launcher/entries';
-import type { OpenModes } from '../../domain/launcher/entryActions';
+import { getDirectAction, type OpenModes } from '../../domain/launcher/entryActions';
 import type { Design, LauncherEntry } from '../../types/launcher';
+import { selectBorrowSettings } from '../borrow/selectors';
+import { selectIsPlanActive } from '../plan/selectors';
+import { selectSocialSettings } from '../social/selectors';
 import type { RootState } from '../types';
 
 export function selectEntries(state: RootState): LauncherEntry[] {
@@ -39,10 +42,28 @@ export const selectEntriesNeedingSetup = createSelector([selectEntries, selectDe
   entries.filter(entry => entry.needsSetup && designs.some(design => design.entryIds.includes(entry.id))),
 );
 
-const NO_OPEN_MODES: OpenModes = {};
+export const selectOpenModes = createSelector(
+  [selectIsPlanActive, selectSocialSettings],
+  (isPlanActive, settings): OpenModes =>
+    isPlanActive
+      ? Object.fromEntries(Object.values(settings).map(({ platform, openMode }) => [platform, openMode]))
+      : {},
+);
 
-export function selectOpenModes(_state: RootState): OpenModes {
-  return NO_OPEN_MODES;
+/** An entry's pause replaces that of the screen it opens, so it lasts for the longer of the two. */
+export function selectPauseSeconds(state: RootState, entry: LauncherEntry): number {
+  const action = getDirectAction(entry, selectOpenModes(state));
+  const route = action.type === 'openRoute' ? action.route : undefined;
+  if (route?.name === 'Browser' && route.params) {
+    return Math.max(
+      entry.launchDelaySeconds,
+      selectSocialSettings(state)[route.params.platform].launchDelaySeconds,
+    );
+  }
+  if (route?.name === 'Borrow') {
+    return Math.max(entry.launchDelaySeconds, selectBorrowSettings(state).launchDelaySeconds);
+  }
+  return entry.launchDelaySeconds;
 }
 
 export const selectLauncherFile = createSelector(

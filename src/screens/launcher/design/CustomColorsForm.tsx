@@ -60,7 +60,7 @@ export function CustomColorsForm({ initialPalette, onSubmit }: CustomColorsFormP
             returnKeyType="done"
             onChangeText={form.handleChange(field)}
           />
-          <ChipScroller>
+          <ChipScroller revealedIndex={Object.values(SWATCH_COLORS).indexOf(palette[field])}>
             {Object.entries(SWATCH_COLORS).map(([name, color]) => (
               <Swatch
                 key={name}

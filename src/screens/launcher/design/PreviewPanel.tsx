@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { WidgetPreview } from '../../../components/launcher/WidgetPreview';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { COLORS, SIZES, SPACING, TONES } from '../../../constants/theme';
+import { SIZES, SPACING, TONES } from '../../../constants/theme';
 import { computeWidgetLayout, getLineHeight } from '../../../domain/launcher/computeWidgetLayout';
 import { getDesignEntries } from '../../../domain/launcher/entries';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -34,6 +34,9 @@ interface PreviewPanelProps {
 }
 
 function describeFit(style: DesignStyle, layout: WidgetLayout, hiddenRowCount: number): string {
+  if (layout.visibleRowCount === 0) {
+    return 'No apps in this design yet';
+  }
   if (hiddenRowCount > 0) {
     return `${formatCount(hiddenRowCount, 'app doesn’t', 'apps don’t')} fit at this size`;
   }
@@ -53,7 +56,7 @@ export function PreviewPanel({ ref, draft }: PreviewPanelProps): ReactElement {
   useImperativeHandle(ref, () => ({ showDraggedValues }), []);
 
   const style = { ...draft, ...draggedValues };
-  const layout = computeWidgetLayout(style, entries.length, size);
+  const layout = computeWidgetLayout(style, entries, size);
   const hiddenRowCount = entries.length - layout.visibleRowCount;
   const maxHeight = Math.round(frame.height * MAX_HEIGHT_FRACTION);
   const maxWidth = frame.width - 2 * (SPACING.gutter + SPACING.gapLarge + SIZES.border);
@@ -80,12 +83,7 @@ export function PreviewPanel({ ref, draft }: PreviewPanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: SPACING.gap,
-    paddingHorizontal: SPACING.gutter,
-    paddingBottom: SPACING.gapLarge,
-    backgroundColor: COLORS.screen,
-  },
+  panel: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gapLarge },
   card: { gap: SPACING.gapSmall, padding: SPACING.gapLarge, paddingBottom: SPACING.gap },
   stage: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -28,12 +28,23 @@ interface EntryRowProps {
   onMenu(): void;
 }
 
+/** Names the target only when the label does not. */
+function getCaption(entry: LauncherEntry): string {
+  const target = describeTarget(entry);
+  return [
+    target !== entry.label && target,
+    entry.launchDelaySeconds > 0 && `${entry.launchDelaySeconds} s pause`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 export function EntryRow({ entry, hasDivider, onMoveBy, onTest, onMenu }: EntryRowProps): ReactElement {
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   const [isRenaming, setIsRenaming] = useState(false);
-  const { id, label, launchDelaySeconds } = entry;
-  const caption = describeTarget(entry) + (launchDelaySeconds > 0 ? ` · ${launchDelaySeconds} s pause` : '');
+  const { id, label } = entry;
+  const caption = getCaption(entry);
 
   const status = entry.needsSetup ? (
     <Touchable
@@ -74,12 +85,12 @@ export function EntryRow({ entry, hasDivider, onMoveBy, onTest, onMenu }: EntryR
               }
               onPress={() => setIsRenaming(true)}
             >
-              <AppText variant="row" numberOfLines={2}>
-                {label}
-              </AppText>
-              <AppText variant="caption" numberOfLines={isLargeText ? 2 : 1}>
-                {caption}
-              </AppText>
+              <AppText variant="row">{label}</AppText>
+              {caption !== '' && (
+                <AppText variant="caption" numberOfLines={2}>
+                  {caption}
+                </AppText>
+              )}
             </Touchable>
             {status}
           </View>
@@ -116,6 +127,13 @@ const styles = StyleSheet.create({
   handle: { width: 46, height: 60, alignItems: 'center', justifyContent: 'center' },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.gap },
   stackedContent: { flexDirection: 'column', alignItems: 'flex-start' },
-  texts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', paddingVertical: SPACING.gapLarge },
+  texts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: SPACING.gapLarge,
+  },
   status: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
 });
