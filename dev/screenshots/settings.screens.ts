@@ -10,7 +10,7 @@ test('settings and data reset', async ({ app }) => {
   await openSettings(app, ['activeProtection', 'feedbackInEveryStatus']);
   await capture(app, 'settings');
   await app.getByText(/^Quietline 1/).evaluate(element => element.scrollIntoView({ block: 'center' }));
-  await capture(app, 'settings-end');
+  await capture(app, 'settings-scrolled');
   await app.press('Reset all data');
   await capture(app, 'settings-reset');
 });

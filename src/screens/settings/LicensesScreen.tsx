@@ -13,6 +13,10 @@ import type { Credit, LicenseCatalog } from '../../types/licenses';
 const CATALOG: LicenseCatalog = generatedCatalog;
 const SECTIONS = CATALOG.sections.map(({ title, credits }) => ({ title, data: credits }));
 
+function getParagraphs({ copyright, textIndex }: Credit): string[] {
+  return `${copyright}\n${CATALOG.texts[textIndex]}`.trim().split('\n');
+}
+
 function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
@@ -30,7 +34,7 @@ export function LicensesScreen(): ReactElement {
         stickySectionHeadersEnabled={false}
         indicatorStyle="white"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.section }]}
-        ListHeaderComponent={<AppText>Quietline is built on the work of these open projects.</AppText>}
+        ListHeaderComponent={<AppText>Quietline is built on these open projects.</AppText>}
         ItemSeparatorComponent={Divider}
         renderSectionHeader={({ section }) => (
           <AppText variant="overline" role="heading" style={styles.sectionTitle}>
@@ -41,14 +45,9 @@ export function LicensesScreen(): ReactElement {
           <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenCredit(item)} />
         )}
       />
-      <Sheet
-        isOpen={openCredit !== null}
-        title={openCredit?.name ?? ''}
-        message={openCredit?.copyright}
-        onClose={() => setOpenCredit(null)}
-      >
+      <Sheet isOpen={openCredit !== null} title={openCredit?.name ?? ''} onClose={() => setOpenCredit(null)}>
         {openCredit &&
-          CATALOG.texts[openCredit.textIndex]?.split('\n').map((paragraph, index) => (
+          getParagraphs(openCredit).map((paragraph, index) => (
             <AppText key={index} variant="caption" color={COLORS.textMuted}>
               {paragraph}
             </AppText>
