@@ -42,5 +42,5 @@ export function tapWidgetRow({ launcher }: FakeServices, label: string) {
 }
 
 export function getTileStatus(name: string): string {
-  return screen.getByRole('button', { name }).props.accessibilityHint;
+  return screen.getByRole('button', { name: `${name} website` }).props.accessibilityHint;
 }

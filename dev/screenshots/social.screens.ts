@@ -19,13 +19,13 @@ test('social hub and sheets', async ({ app }) => {
   await app.press('Not now');
   await app.useServices(services => services.network.setIsConnected(false));
   await capture(app, 'social-hub-offline');
-  await app.press('Reddit');
+  await app.press('Reddit website');
   await capture(app, 'social-browser-offline');
 });
 
 test('social browser', async ({ app }) => {
   await openHub(app);
-  await app.press('YouTube');
+  await app.press('YouTube website');
   await followLink(app, 'Subscriptions');
   await capture(app, 'social-browser-subscriptions');
   await followLink(app, 'Finding Orion');
@@ -46,7 +46,7 @@ test('social browser', async ({ app }) => {
 
 test('social feeds and links', async ({ app }) => {
   await openHub(app);
-  await app.press('Instagram');
+  await app.press('Instagram website');
   await capture(app, 'social-browser-feed-hidden');
   await app.press('Messages');
   await capture(app, 'social-browser-messages');
@@ -60,7 +60,7 @@ test('social platforms closed by rules', async ({ app }) => {
   await app.press('TikTok filters');
   await capture(app, 'social-sheet-closed');
   await app.phone.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
-  await app.press('Instagram');
+  await app.press('Instagram website');
   await capture(app, 'social-browser-closed');
 });
 

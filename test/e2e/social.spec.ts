@@ -20,7 +20,7 @@ test('acceptance check 10: the comments filter hides the comments, also after a 
 
   await app.reload();
   await app.press('Social', 'tab');
-  await app.press('YouTube');
+  await app.press('YouTube website');
   await openVideo(app);
   await expect(comments).toBeHidden();
 
@@ -33,7 +33,7 @@ test('every platform opens with a note in place of its feed, and off restores th
   await openHub(app);
   for (const name of ['Instagram', 'YouTube', 'X', 'Reddit', 'TikTok', 'Facebook']) {
     const post = getSite(app).getByText('A quiet ridge walk at sunrise');
-    await app.press(name);
+    await app.press(`${name} website`);
     await expect(getSite(app).getByText('Feed hidden')).toBeVisible();
     await expect(post).toBeHidden();
 
@@ -47,7 +47,7 @@ test('every platform opens with a note in place of its feed, and off restores th
 
 test('changed markup shows a warning, which clears on a page that matches', async ({ app }) => {
   await openHub(app);
-  await app.press('YouTube');
+  await app.press('YouTube website');
   await openVideo(app, 'Finding Orion');
   await app.press('Filters');
   await expect(app.getByText('May not work right now')).toBeVisible();
@@ -109,7 +109,7 @@ test('a platform’s pause survives a restart and holds the website back', async
   await app.reload();
   await app.press('Social', 'tab');
 
-  await app.press('Reddit');
+  await app.press('Reddit website');
   await expect(app.getByRole('button', 'Continue')).toBeDisabled();
   await expect(app.phone.locator('iframe')).toHaveCount(0);
   await app.advanceClock(1);
@@ -120,7 +120,7 @@ test('a platform’s pause survives a restart and holds the website back', async
 
 test('a time block closes the open page, and the tile says until when', async ({ app }) => {
   await openHub(app, ['activeProtection', 'eveningBlock'], '2027-01-20T21:30:00Z');
-  await app.press('Instagram');
+  await app.press('Instagram website');
   await expect(getSite(app).getByText('Feed hidden')).toBeVisible();
 
   await app.advanceClock(30);
@@ -129,7 +129,7 @@ test('a time block closes the open page, and the tile says until when', async ({
 
   await app.reload();
   await app.press('Social', 'tab');
-  await expect(app.getByRole('button', 'Instagram')).toContainText('Closed until 06:00');
+  await expect(app.getByRole('button', 'Instagram website')).toContainText('Closed until 06:00');
   await app.advanceClock(8 * 60);
-  await expect(app.getByRole('button', 'Instagram')).toContainText('3 filters on');
+  await expect(app.getByRole('button', 'Instagram website')).toContainText('3 filters on');
 });

@@ -12,7 +12,7 @@ let services: FakeServices;
 
 beforeEach(async () => {
   services = await renderHub();
-  await press('X');
+  await press('X website');
 });
 
 describe('controls', () => {
@@ -182,7 +182,7 @@ describe('failures', () => {
   test('a website opened offline loads when the connection returns', async () => {
     await press('Close');
     await setIsConnected(false);
-    await press('Reddit');
+    await press('Reddit website');
     expect(screen.getByRole('heading', { name: 'No connection' })).toBeOnTheScreen();
 
     await setIsConnected(true);

@@ -36,7 +36,7 @@ describe('the pause', () => {
 
   test('loads nothing until it has ended and the user continues', async () => {
     const services = await renderHub({ scenarios });
-    await press('Instagram');
+    await press('Instagram website');
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
     expect(queryPage()).toBeUndefined();
 
@@ -58,7 +58,7 @@ describe('the pause', () => {
 
   test('comes before a link from another platform', async () => {
     const services = await renderHub({ scenarios });
-    await press('X');
+    await press('X website');
 
     await followLink(POST_URL);
     expect(queryPause()).toBeOnTheScreen();
@@ -70,7 +70,7 @@ describe('the pause', () => {
 
   test('comes before a widget row, also while another platform is open', async () => {
     const services = await renderHub({ scenarios });
-    await press('X');
+    await press('X website');
 
     await tapWidgetRow(services, 'Instagram');
 
@@ -90,7 +90,7 @@ describe('the pause', () => {
 
   test('does not interrupt the visit in which it is turned on', async () => {
     await renderHub();
-    await press('Instagram');
+    await press('Instagram website');
     await press('Filters');
 
     await press('Pause before opening', 'switch');
@@ -137,7 +137,7 @@ describe('a platform closed by a rule', () => {
       services: createFakeServices({ startTime: '2027-01-20T21:59:00Z' }),
       scenarios,
     });
-    await press('Instagram');
+    await press('Instagram website');
     expect(queryPage()).toBeDefined();
 
     await advanceClock(services, 1);
@@ -146,18 +146,21 @@ describe('a platform closed by a rule', () => {
     expect(screen.getByText('Your time block “Evening” is on.')).toBeOnTheScreen();
   });
 
-  test.each(['Instagram', 'Instagram messages'])('the "%s" button loads nothing', async buttonName => {
-    await renderHub({ scenarios: [...scenarios, lateEvening] });
+  test.each(['Instagram website', 'Instagram messages'])(
+    'the "%s" button loads nothing',
+    async buttonName => {
+      await renderHub({ scenarios: [...scenarios, lateEvening] });
 
-    await press(buttonName);
+      await press(buttonName);
 
-    expect(screen.getByRole('heading', { name: 'Closed until 06:00' })).toBeOnTheScreen();
-    expect(queryPage()).toBeUndefined();
-  });
+      expect(screen.getByRole('heading', { name: 'Closed until 06:00' })).toBeOnTheScreen();
+      expect(queryPage()).toBeUndefined();
+    },
+  );
 
   test('a link from another platform loads nothing', async () => {
     await renderHub({ scenarios: [...scenarios, lateEvening] });
-    await press('X');
+    await press('X website');
 
     await followLink(POST_URL);
 
@@ -176,7 +179,7 @@ describe('a platform closed by a rule', () => {
 
   test('the pause comes again when the rule ends', async () => {
     const services = await renderHub({ scenarios: [...scenarios, instagramPause] });
-    await press('Instagram');
+    await press('Instagram website');
     await advanceClock(services, 1);
     await press('Continue');
     await advanceClock(services, 10 * 60);

@@ -72,7 +72,7 @@ test('the hub opens the filtered website whatever was chosen', async () => {
   await press('The usual app', 'radio');
   await press('Open Instagram');
 
-  await press('Instagram');
+  await press('Instagram website');
 
   expect(getPage().urls).toEqual([HOME_URL]);
 });

@@ -52,7 +52,12 @@ export function PlatformTile({ platform, onOpen, onShowFilters }: PlatformTilePr
 
   return (
     <Card style={[styles.tile, isLargeText && styles.wideTile, status.isClosed && styles.closedTile]}>
-      <Touchable label={name} accessibilityHint={status.text} style={styles.content} onPress={onOpen}>
+      <Touchable
+        label={`${name} website`}
+        accessibilityHint={status.text}
+        style={styles.content}
+        onPress={onOpen}
+      >
         <IconTile
           icon={status.isClosed ? Lock : PLATFORM_ICONS[platform]}
           color={status.isClosed ? status.color : undefined}

@@ -88,7 +88,7 @@ describe('filter health', () => {
 
   beforeEach(async () => {
     await renderHub();
-    await press('YouTube');
+    await press('YouTube website');
     await press('Filters');
   });
 
@@ -147,7 +147,7 @@ describe('Sign out', () => {
 
   test('closes an open page', async () => {
     const services = await renderHub();
-    await press('Reddit');
+    await press('Reddit website');
     await press('Filters');
     await press('Sign out');
 
