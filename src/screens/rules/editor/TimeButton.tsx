@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
-import { COLORS } from '../../constants/theme';
-import { useServices } from '../../hooks/useServices';
-import { formatMinuteOfDay } from '../../utils/formatTime';
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { COLORS } from '../../../constants/theme';
+import { useServices } from '../../../hooks/useServices';
+import { formatMinuteOfDay } from '../../../utils/formatTime';
 
 interface TimeButtonProps {
   label: string;

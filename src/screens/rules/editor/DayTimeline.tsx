@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { COLORS, RADII, SPACING } from '../../constants/theme';
-import { MINUTES_PER_DAY } from '../../constants/time';
-import { useServices } from '../../hooks/useServices';
+import { AppText } from '../../../components/AppText';
+import { COLORS, RADII, SPACING } from '../../../constants/theme';
+import { MINUTES_PER_DAY } from '../../../constants/time';
+import { useServices } from '../../../hooks/useServices';
 
 const TICKS_24_HOUR = ['00', '06', '12', '18', '24'];
 const TICKS_12_HOUR = ['12 AM', '6 AM', '12 PM', '6 PM', '12 AM'];

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { ProgressRing } from '../../components/ProgressRing';
-import { COLORS, SPACING } from '../../constants/theme';
-import { useUnlockStatus } from '../../hooks/useUnlockStatus';
-import { formatCountdown, formatMinutesInWords } from '../../utils/formatTime';
+import { AppText } from '../../../components/AppText';
+import { ProgressRing } from '../../../components/ProgressRing';
+import { COLORS, SPACING } from '../../../constants/theme';
+import { useUnlockStatus } from '../../../hooks/useUnlockStatus';
+import { formatCountdown, formatMinutesInWords } from '../../../utils/formatTime';
 
 interface UnlockCountdownProps {
   title: string;

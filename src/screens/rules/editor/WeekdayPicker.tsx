@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
-import { COLORS, RADII, SIZES } from '../../constants/theme';
-import { useServices } from '../../hooks/useServices';
-import { WEEKDAYS } from './weekdays';
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { COLORS, RADII, SIZES } from '../../../constants/theme';
+import { useServices } from '../../../hooks/useServices';
+import { WEEKDAYS } from '../weekdays';
 
 interface WeekdayPickerProps {
   days: number[];

@@ -3,10 +3,10 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
-import { COLORS } from '../../constants/theme';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { Section } from '../../../components/Section';
+import { COLORS } from '../../../constants/theme';
 
 export function PermissionFacts(): ReactElement {
   return (

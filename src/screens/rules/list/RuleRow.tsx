@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { formatViolation } from '../../../components/rules/selectionText';
+import { Toggle } from '../../../components/Toggle';
+import { Touchable } from '../../../components/Touchable';
+import { SPACING } from '../../../constants/theme';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useClockSelector } from '../../../hooks/useClockSelector';
+import { useIsLargeText } from '../../../hooks/useFontScale';
+import { useFormatTime } from '../../../hooks/useFormatTime';
+import { useGuardedCommand } from '../../../hooks/useGuardedCommand';
+import { useServices } from '../../../hooks/useServices';
+import { toastRequested } from '../../../store/app/slice';
+import { setRuleEnabled } from '../../../store/rules/commands';
+import { selectRuleStatus } from '../../../store/rules/selectors';
+import { describeRuleStatus, formatRuleSummary, type Rule } from './ruleText';
+
+interface RuleRowProps {
+  rule: Rule;
+}
+
+export function RuleRow({ rule }: RuleRowProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const dispatchGuarded = useGuardedCommand();
+  const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
+  const status = useClockSelector((state, now, timeZone) => selectRuleStatus(state, now, timeZone, rule.id));
+  const summary = formatRuleSummary(rule, useServices().clock.uses24HourClock());
+  const statusNote = describeRuleStatus(status, useFormatTime());
+  const badgeLabel = status.status === 'inactive' ? 'Inactive' : null;
+
+  const handleOpen = () =>
+    'days' in rule
+      ? navigation.navigate('TimeBlockEditor', { timeBlockId: rule.id })
+      : navigation.navigate('DailyLimitEditor', { dailyLimitId: rule.id });
+
+  const handleToggle = async (enabled: boolean) => {
+    const result = await dispatchGuarded(setRuleEnabled(rule.id, enabled));
+    if (result.status === 'limitExceeded') {
+      dispatch(toastRequested(formatViolation(result.violation)));
+    }
+  };
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        label={rule.name}
+        accessibilityHint={[summary, statusNote?.text ?? badgeLabel].filter(Boolean).join('. ')}
+        style={[styles.content, isLargeText && styles.stackedContent]}
+        onPress={handleOpen}
+      >
+        <View style={styles.texts}>
+          <AppText variant="row">{rule.name}</AppText>
+          <AppText variant="caption">{summary}</AppText>
+          {statusNote && (
+            <AppText variant="caption" color={statusNote.color}>
+              {statusNote.text}
+            </AppText>
+          )}
+        </View>
+        {badgeLabel && <Badge label={badgeLabel} />}
+      </Touchable>
+      <Toggle label={rule.name} isOn={rule.enabled} onChange={handleToggle} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gapLarge },
+  content: {
+    flex: 1,
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.gapSmall,
+    paddingVertical: SPACING.gapLarge,
+  },
+  stackedContent: { flexDirection: 'column', alignItems: 'flex-start' },
+  texts: { flexShrink: 1, maxWidth: '100%', gap: 1 },
+});
