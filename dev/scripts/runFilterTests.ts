@@ -1,11 +1,11 @@
 import { spawnSync } from 'node:child_process';
 
-/** Runs Playwright's `filters` project and returns its exit code. */
+/** Runs the tests in test/filters and returns Playwright's exit code. */
 export function runFilterTests(playwrightArguments: string[], environment: Record<string, string>): number {
   const command = [
     require.resolve('@playwright/test/cli'),
     'test',
-    '--project=filters',
+    '--config=test/filters',
     ...playwrightArguments,
   ];
   const { status } = spawnSync(process.execPath, command, {

@@ -2,6 +2,7 @@ import type { PagePack, RoutineName } from '../types/filters';
 import type { Routine, RoutineContext } from './Routine';
 import { markConversationRows } from './routines/conversationRows';
 import { markEnclosingBlocks } from './routines/enclosingBlocks';
+import { markFollowingRows } from './routines/followingRows';
 import { replaceFeed, showNote } from './routines/notes';
 import { detectPager, lockPager } from './routines/pagers';
 import { pauseShadowMedia, styleShadowRoots } from './routines/shadowRoots';
@@ -14,6 +15,7 @@ const ROUTINES: Record<RoutineName, Routine> = {
   detectPager,
   markConversationRows,
   markEnclosingBlocks,
+  markFollowingRows,
   styleShadowRoots,
   pauseShadowMedia,
 };

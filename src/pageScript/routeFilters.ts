@@ -23,6 +23,10 @@ export function startRouteFilters(packs: PagePack[]): RouteFilters {
   const scheduleHealthCheck = watchHealth(activePacks, signal);
 
   function update(records?: MutationRecord[]): void {
+    // WebKit can deliver the mutations of one abort listener before the next listener has run.
+    if (signal.aborted) {
+      return;
+    }
     let elements: Element[] | undefined;
     const getElements = (): Element[] =>
       (elements ??= records ? getAddedElements(records) : [...document.children]);

@@ -17,6 +17,7 @@ export type RoutineName =
   | 'detectPager'
   | 'markConversationRows'
   | 'markEnclosingBlocks'
+  | 'markFollowingRows'
   | 'styleShadowRoots'
   | 'pauseShadowMedia';
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { buildPageScript } from '../../src/domain/social/buildPageScript';
-import { getFilterKeys } from '../../src/domain/social/filterPacks';
-import { PLATFORMS } from '../../src/domain/social/sites';
+import { getFilterKeys, getFilterPacks } from '../../src/domain/social/filterPacks';
+import { PLATFORMS, SITES } from '../../src/domain/social/sites';
 import { FACEBOOK_CASES } from './cases/facebook';
 import { INSTAGRAM_CASES } from './cases/instagram';
 import { REDDIT_CASES } from './cases/reddit';
@@ -41,6 +41,24 @@ for (const platform of PLATFORMS) {
         }
       });
     }
+
+    test('the browser accepts every rule and selector', async ({ site }) => {
+      await site.open({ url: SITES[platform].homeUrl, html: '<!doctype html>', script: '' });
+      const selectors = getFilterPacks(platform).flatMap(pack => [
+        ...pack.css.split(/{.*?}/),
+        pack.scriptSelector,
+        pack.requiredSelector,
+        pack.renderedSelector,
+      ]);
+
+      // Unlike a style sheet, CSS.supports also rejects an invalid part inside :is().
+      const invalidSelectors = await site.evaluate(
+        candidates => candidates.filter(selector => !CSS.supports(`selector(:is(${selector}))`)),
+        selectors.filter(Boolean),
+      );
+
+      expect(invalidSelectors).toEqual([]);
+    });
 
     test('every filter has a case of its own', () => {
       const coveredKeys = cases.flatMap(fixtureCase =>

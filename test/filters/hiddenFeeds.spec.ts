@@ -94,6 +94,14 @@ test.describe('loading', () => {
     expect(await getRequestCount(site)).toBeLessThanOrEqual(2);
   });
 
+  test('every row of a long Facebook feed is hidden', async ({ site }) => {
+    await site.open(createRequest('facebook-home', '/', ['feed']));
+
+    await appendHtml(site, '#rows', '<div class="post">Post</div>'.repeat(30));
+
+    expect(await isVisible(site, '.post')).toBe(false);
+  });
+
   test('the next page still loads when only some rows are hidden', async ({ site }) => {
     await site.open(createRequest('youtube-grid', '/', ['shortVideo']));
 

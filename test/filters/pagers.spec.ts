@@ -50,6 +50,15 @@ test('a reel opened from a message is locked, and the chat scrolls after it clos
   expect(await measureScroll(site, '#chat')).toBeGreaterThan(0);
 });
 
+test('a list of full-height posts with videos is not taken for a pager', async ({ site }) => {
+  const post = '<article style="height: 100vh"><video></video></article>';
+  const html = `<!doctype html><main style="position: fixed; inset: 0; overflow-y: scroll">${post.repeat(3)}</main>`;
+
+  await site.open({ ...createRequest('instagram-posts', '/', ['shortVideo']), html });
+
+  expect(await measureScroll(site, 'main')).toBeGreaterThan(0);
+});
+
 test('a sheet inside a locked pager scrolls', async ({ site }) => {
   await site.open(createRequest('youtube-short', '/shorts/a1', DEFAULT_FILTER_KEYS));
 

@@ -19,6 +19,13 @@ function hasHeight(element: Element | null, height: number, tolerance: number): 
   return element !== null && Math.abs(element.clientHeight - height) <= height * tolerance;
 }
 
+/** Distinguishes a pager from a list of tall posts, which is neither virtualized in this way nor snapping. */
+function holdsClips(scroller: Element): boolean {
+  const isPaged =
+    scroller.querySelector('[data-virtualized]') || getComputedStyle(scroller).scrollSnapType !== 'none';
+  return isPaged && scroller.querySelector('video') !== null;
+}
+
 /** The scroller around `element`, if it fills the screen with clips that each fill it in turn. A chat does not. */
 function findPager(element: Element): Element | null {
   const items: Element[] = [];
@@ -27,18 +34,20 @@ function findPager(element: Element): Element | null {
     items.push(scroller);
     scroller = scroller.parentElement;
   }
-  if (!scroller || !hasHeight(scroller, window.innerHeight, PAGER_HEIGHT_TOLERANCE)) {
+  if (
+    !scroller ||
+    scroller.matches('html,body') ||
+    !hasHeight(scroller, window.innerHeight, PAGER_HEIGHT_TOLERANCE)
+  ) {
     return null;
   }
   const { clientHeight } = scroller;
   const fillsScroller = (item: Element | null): boolean =>
     hasHeight(item, clientHeight, ITEM_HEIGHT_TOLERANCE);
   const hasFullHeightItems = items.some(
-    item =>
-      fillsScroller(item) &&
-      (fillsScroller(item.nextElementSibling) || fillsScroller(item.previousElementSibling)),
+    item => fillsScroller(item) && [item.previousElementSibling, item.nextElementSibling].some(fillsScroller),
   );
-  return hasFullHeightItems && scroller.querySelector('video') ? scroller : null;
+  return hasFullHeightItems && holdsClips(scroller) ? scroller : null;
 }
 
 /** Locks a pager that has no selector, by recognizing its layout around the matches of `selector`. */

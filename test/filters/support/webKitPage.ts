@@ -23,6 +23,7 @@ export class WebKitPage implements SitePage {
   private hostname = '';
   private response = { body: '', policy: OFFLINE_POLICY };
   private sessionUrl = '';
+  private totalScrollDistance = 0;
   private readonly server: Server = createServer((_request, response) => {
     const { body, policy } = this.response;
     response.writeHead(200, {
@@ -73,16 +74,15 @@ export class WebKitPage implements SitePage {
     this.post('execute/sync', { script: `return (${callback})(arguments[0]);`, args: [argument] });
 
   async scrollDown(distance: number) {
-    const action = {
-      type: 'scroll',
-      x: VIEWPORT.width / 2,
-      y: VIEWPORT.height / 2,
-      deltaX: 0,
-      deltaY: distance,
-    };
+    // A wheel event that arrives before the first frame is dropped.
+    await this.evaluate(
+      () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
+    // The driver scrolls by the difference from the previous action's delta, so it gets a running total.
+    this.totalScrollDistance += distance;
+    const origin = { x: VIEWPORT.width / 2, y: VIEWPORT.height / 2 };
+    const action = { type: 'scroll', ...origin, deltaX: 0, deltaY: this.totalScrollDistance };
     await this.post('actions', { actions: [{ type: 'wheel', id: 'wheel', actions: [action] }] });
-    // The driver subtracts the previous delta from the next one until the input state is released.
-    await sendCommand('DELETE', `${this.sessionUrl}/actions`);
   }
 
   async close() {
