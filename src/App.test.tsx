@@ -4,7 +4,7 @@ import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../test/fakes/createFakeServices';
 import { createNodeSqlFile } from '../test/fakes/NodeSqlFile';
-import { applyChange, press, renderApp, restartApp } from '../test/renderApp';
+import { advanceClock, press, renderApp, restartApp } from '../test/renderApp';
 
 test('opens on Home after a restart once onboarding is complete', async () => {
   const services = await renderApp();
@@ -44,4 +44,17 @@ test('starts on a retry after the database failed to open', async () => {
   await press('Try again');
 
   expect(screen.queryByText('Your data didn’t open')).toBeNull();
+});
+
+test('offers a restart after a render error, and recovers', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const services = await renderApp();
+  const getTimeZone = jest.spyOn(services.clock, 'getTimeZone').mockReturnValue('Not/AZone');
+  await advanceClock(services, 1);
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  getTimeZone.mockRestore();
+  await press('Restart Quietline');
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });

@@ -53,6 +53,15 @@ export class PreviewPage {
     return services.evaluate(callback as never, argument);
   }
 
+  /** Closes the app, because the preview's SQLite allows one connection. */
+  async queryRows(sql: string) {
+    await this.closeApp();
+    return this.useServices(async (services, statement: string) => {
+      const driver = await services.openSqlDriver();
+      return driver.queryRows(statement).finally(driver.close);
+    }, sql);
+  }
+
   getByRole(role: Role, name: string | RegExp) {
     return this.phone.getByRole(role, { name, exact: true });
   }

@@ -94,7 +94,7 @@ export function describeStatusLine(
       };
     case 'nextBlock':
       return {
-        text: `${line.name} starts ${formatUpcoming(line.startsAt)}`,
+        text: `Next: ${line.name}, ${formatUpcoming(line.startsAt)}`,
         icon: Clock,
         tone: 'neutral',
         route: RULES_TAB,
