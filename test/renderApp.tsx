@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { runScenarios, type Scenario } from '../dev/Scenario';
 import { onboarded } from '../dev/scenarios/launcher';
@@ -7,6 +8,9 @@ import { MINUTE_MS, SECOND_MS } from '../src/constants/time';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { fakeViews } from './fakes/fakeViews';
 import { flushTasks } from './flushTasks';
+
+// Jest's ScrollView has no native tag, which Reanimated would warn about on every sortable list.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const IPHONE_METRICS = {
   frame: { x: 0, y: 0, width: 393, height: 852 },

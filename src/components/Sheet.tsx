@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useId, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
@@ -15,6 +15,8 @@ const CLOSE_ANIMATION_MS = 220;
  */
 export function Sheet(props: SheetFrameProps): ReactElement | null {
   const isOpen = useIsFocused() && props.isOpen;
+  // The portal host lists its nodes without keys, so a sibling's removal would remount an unkeyed sheet.
+  const portalKey = useId();
   const [isMounted, setIsMounted] = useState(false);
   // The owner usually clears the sheet's data on close, so the closing animation shows the last open content.
   const lastOpenProps = useRef(props);
@@ -40,7 +42,7 @@ export function Sheet(props: SheetFrameProps): ReactElement | null {
   }
   return (
     <Portal>
-      <SheetFrame {...(isOpen ? props : lastOpenProps.current)} isOpen={isOpen} />
+      <SheetFrame key={portalKey} {...(isOpen ? props : lastOpenProps.current)} isOpen={isOpen} />
     </Portal>
   );
 }

@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SIZES, SPACING } from '../constants/theme';
@@ -18,6 +18,7 @@ interface ToastProps {
 /** A short message under the header, where neither the keyboard nor a bottom bar covers it. */
 export function Toast({ message, action, onTimeout }: ToastProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const portalKey = useId();
   const handleTimeout = useEffectEvent(onTimeout);
 
   useEffect(() => {
@@ -29,6 +30,7 @@ export function Toast({ message, action, onTimeout }: ToastProps): ReactElement 
   return (
     <Portal>
       <View
+        key={portalKey}
         role="alert"
         style={[styles.toast, !action && styles.passiveToast, { top: insets.top + SIZES.touchTarget }]}
       >
