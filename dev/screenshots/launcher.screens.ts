@@ -109,6 +109,9 @@ test('designs with the longest names', async ({ app }) => {
 
 test('full launcher', async ({ app }) => {
   await app.open({ scenarios: ['onboarded', 'fullLauncher'] });
+  await app.press('Apps');
+  await capture(app, 'launcher-editor-full');
+  await app.press('Done');
   await app.press('Style');
   await app.press('Small', 'radio');
   await capture(app, 'design-editor-overflow');

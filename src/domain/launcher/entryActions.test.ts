@@ -53,8 +53,10 @@ describe('getTapAction', () => {
   });
 });
 
-test.each(['reddit', 'quietline-borrow'])('skips the second pause of %s', target => {
-  const action = getActionAfterPause(createTestEntry(target, { launchDelaySeconds: 5 }), { reddit: 'inApp' });
+test('skips the pause of a filtered website after the pause of its entry', () => {
+  const action = getActionAfterPause(createTestEntry('reddit', { launchDelaySeconds: 5 }), {
+    reddit: 'inApp',
+  });
 
   expect(action).toMatchObject({ route: { params: { hasPaused: true } } });
 });

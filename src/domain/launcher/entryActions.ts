@@ -56,14 +56,18 @@ export function getTapAction(entry: LauncherEntry, openModes: OpenModes): Launch
     : action;
 }
 
-/** The direct action, with the destination's own pause skipped. */
+/** The platform whose filtered website `action` opens, if it opens one. */
+export function findBrowserPlatform(action: LaunchAction): Platform | undefined {
+  return action.type === 'openRoute' && action.route.name === 'Browser'
+    ? action.route.params?.platform
+    : undefined;
+}
+
+/** The direct action, with a filtered website's own pause skipped. */
 export function getActionAfterPause(entry: LauncherEntry, openModes: OpenModes): LaunchAction {
   const action = getDirectAction(entry, openModes);
-  const route = action.type === 'openRoute' ? action.route : undefined;
-  if (route?.name === 'Browser' || route?.name === 'Borrow') {
-    return createRouteAction({ ...route, params: { ...route.params, hasPaused: true } } as AppRoute);
-  }
-  return action;
+  const platform = findBrowserPlatform(action);
+  return platform ? createRouteAction({ name: 'Browser', params: { platform, hasPaused: true } }) : action;
 }
 
 /** iOS reports success for these as soon as Shortcuts opens, whether or not the target app does. */

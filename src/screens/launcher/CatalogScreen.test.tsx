@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import type { Scenario } from '../../../dev/Scenario';
-import { fullLauncher, onboarded } from '../../../dev/scenarios/launcher';
+import {
+  fullLauncher,
+  longestLauncherNames,
+  onboarded,
+  severalDesigns,
+} from '../../../dev/scenarios/launcher';
 import { INITIAL_LABELS, readWidgetAction, readWidgetLabels } from '../../../test/launcher/launcherScreen';
 import { enterText, press, renderApp, restartApp } from '../../../test/renderApp';
 
@@ -31,6 +36,18 @@ test('removes an app that is unticked', async () => {
   await press('Phone', 'checkbox');
 
   expect(readWidgetLabels(services).Everyday).toEqual(INITIAL_LABELS.slice(1));
+});
+
+test('shares the renamed entry of another design instead of adding a second one', async () => {
+  const services = await renderApp({ scenarios: [onboarded, severalDesigns, longestLauncherNames] });
+  await press('Apps');
+  await press('Work', 'radio');
+  await press('Add app');
+
+  await toggleApp('Notes');
+
+  expect(readWidgetLabels(services).Work?.at(-1)).toBe('Wednesday Morning Commute Maps');
+  expect(services.launcher.getLauncherFile()?.entries).toHaveLength(INITIAL_LABELS.length);
 });
 
 test('says that an app needs a shortcut before it is picked', async () => {

@@ -10,7 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { hasSameTarget } from '../../domain/launcher/entries';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { addEntry } from '../../store/launcher/entryCommands';
+import { addCatalogEntry, addEntry } from '../../store/launcher/entryCommands';
 import { selectDesignEntries } from '../../store/launcher/selectors';
 import type { CustomTargetType, EntryDraft } from '../../types/launcher';
 import { formatCount } from '../../utils/formatCount';
@@ -33,7 +33,7 @@ export function CatalogScreen({ navigation, route }: ScreenProps<'Catalog'>): Re
 
   const handleToggle = (draft: EntryDraft) => {
     const pickedEntry = entries.find(entry => hasSameTarget(entry, draft));
-    return pickedEntry ? remove(pickedEntry) : dispatch(addEntry(designId, draft));
+    return pickedEntry ? remove(pickedEntry) : dispatch(addCatalogEntry(designId, draft));
   };
 
   const handleAddCustom = async (draft: EntryDraft) => {

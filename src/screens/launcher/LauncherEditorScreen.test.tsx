@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import Sortable from 'react-native-sortables';
 import type { Scenario } from '../../../dev/Scenario';
 import { emptyLauncher, entryNeedingSetup, onboarded, severalDesigns } from '../../../dev/scenarios/launcher';
 import { getPreviewLabels, INITIAL_LABELS, readWidgetLabels } from '../../../test/launcher/launcherScreen';
@@ -27,15 +26,19 @@ function moveEntry(label: string, actionName: 'moveUp' | 'moveDown') {
   return applyChange(() => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
+/** Jest has no layout, so this sends the event that ends a drag. The end-to-end test performs a real one. */
+function dropRow(fromIndex: number, toIndex: number) {
+  const grid = screen.UNSAFE_getByProps({ overDrag: 'vertical' });
+  return applyChange(() => fireEvent(grid, 'dragEnd', { fromIndex, toIndex }));
+}
+
 test('Acceptance check 2: entry 2 renamed to "Maps" and dragged to the top comes first', async () => {
   const services = await openEditor();
   await removeEntry('Maps');
   await removeEntry('Notes');
 
   await renameEntry('Messages', 'Maps');
-  await applyChange(() =>
-    fireEvent(screen.UNSAFE_getByType(Sortable.Grid), 'dragEnd', { fromIndex: 1, toIndex: 0 }),
-  );
+  await dropRow(1, 0);
   await restartApp(services);
 
   expect(getPreviewLabels()).toEqual(['Maps', 'Phone', 'Music']);

@@ -19,10 +19,12 @@ function saveEntryChanges(context: StoreContext, entryId: string, changes: Parti
   return saveLauncher(context, updateEntry(context.getState().launcher, entryId, changes));
 }
 
-/** Reuses a stored entry with the same target, so that designs share its label and its setup. */
+/** Reuses a stored entry with the same id, or with the same target and label. */
 async function saveEntryInDesign(context: StoreContext, designId: string, entry: LauncherEntry) {
   const { launcher } = context.getState();
-  const storedEntry = launcher.entries.find(other => other.id === entry.id || hasSameTarget(other, entry));
+  const storedEntry = launcher.entries.find(
+    other => other.id === entry.id || (hasSameTarget(other, entry) && other.label === entry.label),
+  );
   const data = attachEntry(launcher, designId, storedEntry ?? entry);
   if (data.entries.length > MAX_ENTRY_COUNT) {
     context.dispatch(toastRequested(ENTRY_LIMIT_MESSAGE));
@@ -35,6 +37,14 @@ export const addEntry = defineCommand('addEntry', (context, designId: string, dr
   const { generateId, clock } = context.services;
   return saveEntryInDesign(context, designId, createEntry(draft, generateId(), clock.now()));
 });
+
+/** Reuses the app's entry whatever its label, so that designs share the label and the setup. */
+export function addCatalogEntry(designId: string, draft: EntryDraft): ReturnType<typeof addEntry> {
+  return (dispatch, getState) =>
+    dispatch(
+      addEntry(designId, getState().launcher.entries.find(entry => hasSameTarget(entry, draft)) ?? draft),
+    );
+}
 
 export const removeEntry = defineCommand('removeEntry', (context, designId: string, entryId: string) =>
   saveLauncher(context, detachEntries(context.getState().launcher, designId, [entryId])),

@@ -2,9 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { INITIAL_DESIGN } from '../../constants/launcher';
 import { buildLauncherFile } from '../../domain/launcher/buildLauncherFile';
 import { getDesignEntries } from '../../domain/launcher/entries';
-import { getDirectAction, type OpenModes } from '../../domain/launcher/entryActions';
+import { findBrowserPlatform, getDirectAction, type OpenModes } from '../../domain/launcher/entryActions';
 import type { Design, LauncherEntry } from '../../types/launcher';
-import { selectBorrowSettings } from '../borrow/selectors';
 import { selectIsPlanActive } from '../plan/selectors';
 import { selectSocialSettings } from '../social/selectors';
 import type { RootState } from '../types';
@@ -50,20 +49,13 @@ export const selectOpenModes = createSelector(
       : {},
 );
 
-/** An entry's pause replaces that of the screen it opens, so it lasts for the longer of the two. */
+/** An entry's pause replaces that of the website it opens, so it lasts for the longer of the two. */
 export function selectPauseSeconds(state: RootState, entry: LauncherEntry): number {
-  const action = getDirectAction(entry, selectOpenModes(state));
-  const route = action.type === 'openRoute' ? action.route : undefined;
-  if (route?.name === 'Browser' && route.params) {
-    return Math.max(
-      entry.launchDelaySeconds,
-      selectSocialSettings(state)[route.params.platform].launchDelaySeconds,
-    );
-  }
-  if (route?.name === 'Borrow') {
-    return Math.max(entry.launchDelaySeconds, selectBorrowSettings(state).launchDelaySeconds);
-  }
-  return entry.launchDelaySeconds;
+  const platform = findBrowserPlatform(getDirectAction(entry, selectOpenModes(state)));
+  return Math.max(
+    entry.launchDelaySeconds,
+    platform ? selectSocialSettings(state)[platform].launchDelaySeconds : 0,
+  );
 }
 
 export const selectLauncherFile = createSelector(
