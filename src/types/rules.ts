@@ -52,6 +52,8 @@ export interface RulesSettings {
   /** 0 is no change delay. */
   unlockDelayMinutes: number;
   unlockRequest: UnlockRequest | null;
+  /** The wall clock's first reading in this boot while a change delay is set. */
+  clockAnchor: { wallTime: number; bootClock: BootClockReading } | null;
 }
 
 /** At most one per limit and date. It outlives its limit. */

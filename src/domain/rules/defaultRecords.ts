@@ -14,6 +14,7 @@ export const DEFAULT_RECORDS: ProtectionRecords = {
     isAlwaysAvailableVoid: false,
     unlockDelayMinutes: 0,
     unlockRequest: null,
+    clockAnchor: null,
   },
   timeBlocks: [],
   dailyLimits: [],

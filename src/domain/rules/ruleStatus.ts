@@ -8,7 +8,7 @@ import { isLimitReached } from './computeShieldSet';
 import { findRule } from './editRecords';
 import { isProtectionActive } from './protectionStatus';
 import { getNextMidnight } from './restrictions';
-import { blocksAnything, getEffectiveSelection, limitNeedsApps } from './selections';
+import { blockNeedsApps, getEffectiveSelection, limitNeedsApps } from './selections';
 
 export type RuleStatus =
   | { status: 'off' }
@@ -32,7 +32,8 @@ function getUsedMinutes(limit: DailyLimit, thresholds: ReachedThreshold[], today
 }
 
 function getBlockStatus(block: TimeBlock, state: ProtectionState, now: number, timeZone: string): RuleStatus {
-  if (!blocksAnything({ ...block, selection: getEffectiveSelection(block, state.rulesSettings) })) {
+  const selection = getEffectiveSelection(block, state.rulesSettings);
+  if (blockNeedsApps({ ...block, selection })) {
     return { status: 'needsApps' };
   }
   const occurrence = getCurrentOccurrence(block, now, timeZone);
@@ -84,7 +85,7 @@ export function getRuleStatus(
 export function hasActiveRule(state: ProtectionState, now: number): boolean {
   return (
     isProtectionActive(state, now) &&
-    (state.timeBlocks.some(block => block.enabled && blocksAnything(block)) ||
+    (state.timeBlocks.some(block => block.enabled && !blockNeedsApps(block)) ||
       state.dailyLimits.some(limit => limit.enabled && !limitNeedsApps(limit)))
   );
 }

@@ -5,6 +5,8 @@ import type { UnlockRequest } from '../../types/rules';
 import type { BootClockReading } from '../../types/time';
 import { isPlanActive } from '../plan/plan';
 
+const MAX_CLOCK_DRIFT_MS = 5 * MINUTE_MS;
+
 export type UnlockStatus =
   /** No change delay is set, or the plan has ended. */
   | { status: 'off' }
@@ -19,13 +21,28 @@ function getElapsedMs(request: UnlockRequest, now: number, bootClock: BootClockR
     : Math.max(now - request.requestedAt, bootClock.elapsedMs);
 }
 
+/** The boot clock must agree, or setting the wall clock past `expiresAt` would end the delay. */
+function hasPlanEnded(
+  { plan, rulesSettings }: ProtectionState,
+  now: number,
+  bootClock: BootClockReading,
+): boolean {
+  const anchor = rulesSettings.clockAnchor;
+  const clockShiftMs =
+    anchor?.bootClock.bootId === bootClock.bootId
+      ? now - anchor.wallTime - (bootClock.elapsedMs - anchor.bootClock.elapsedMs)
+      : 0;
+  const isShiftedPastExpiry = clockShiftMs > MAX_CLOCK_DRIFT_MS && now - clockShiftMs < (plan.expiresAt ?? 0);
+  return !isPlanActive(plan, now) && !isShiftedPastExpiry;
+}
+
 export function getUnlockStatus(
   state: ProtectionState,
   now: number,
   bootClock: BootClockReading,
 ): UnlockStatus {
   const { unlockDelayMinutes, unlockRequest: request } = state.rulesSettings;
-  if (unlockDelayMinutes === 0 || !isPlanActive(state.plan, now)) {
+  if (unlockDelayMinutes === 0 || hasPlanEnded(state, now, bootClock)) {
     return { status: 'off' };
   }
   if (!request) {

@@ -1,41 +1,27 @@
-import { EMPTY_SELECTION, RECENT_GRANT_COUNT } from '../../constants/protection';
+import { EMPTY_SELECTION } from '../../constants/protection';
 import { MINUTE_MS } from '../../constants/time';
-import { deleteBorrowGrant } from '../../database/borrowGrantsRepository';
 import { borrowRequestSchema, borrowSettingsSchema } from '../../domain/borrow/borrowSchemas';
 import { endGrant } from '../../domain/borrow/grants';
 import { getTimerEnd } from '../../domain/rules/getTimerEnd';
 import type { BorrowGrant, BorrowSettings } from '../../types/borrow';
 import { getLocalDate } from '../../utils/localTime';
 import { defineCommand, DONE } from '../defineCommand';
-import { applyProtection, commitChange } from '../rules/applyProtection';
+import { commitChange } from '../rules/applyProtection';
 import { findInputRefusal } from '../rules/commitEdit';
 import { defineGuardedCommand } from '../rules/defineGuardedCommand';
 import { pickApps, type PickResult } from '../rules/permission';
 import { saveRecords } from '../rules/saveRecords';
 import { selectRulesSettings } from '../rules/selectors';
-import type { AppThunk, StoreContext } from '../types';
+import type { AppThunk } from '../types';
+import { openGrant } from './openGrant';
 import { selectBorrowableApps, selectBorrowAvailability } from './selectors';
 
 const MAX_REMEMBERED_APP_COUNT = 10;
-export const BORROW_ERROR_MESSAGE = 'That app couldn’t be unblocked. Try again in a moment.';
 
 export type BorrowPickResult =
   | { status: 'picked'; appToken: string }
   | { status: 'notOneApp' | 'alwaysAvailable' }
   | Exclude<PickResult, { status: 'picked' }>;
-
-/** A grant that never opened its app costs neither the daily count nor a cooldown. */
-async function discardGrant(context: StoreContext, grant: BorrowGrant): Promise<void> {
-  await context.services.screenTime.shield(grant.appToken);
-  await commitChange(
-    context,
-    state => ({ recentGrants: state.recentGrants.filter(({ id }) => id !== grant.id) }),
-    {
-      dates: [grant.localDate],
-      execute: sql => deleteBorrowGrant(sql, grant.id),
-    },
-  );
-}
 
 export const startBorrow = defineCommand(
   'startBorrow',
@@ -62,18 +48,8 @@ export const startBorrow = defineCommand(
       endsAt: getTimerEnd(now, request.minutes * MINUTE_MS),
       state: 'active',
     };
-    await saveRecords(context, state => ({
-      recentGrants: [grant, ...state.recentGrants].slice(0, RECENT_GRANT_COUNT),
-    }));
-    try {
-      await applyProtection(context);
-    } catch (error) {
-      await discardGrant(context, grant);
-      throw error;
-    }
-    return DONE;
+    return openGrant(context, grant);
   },
-  { errorMessage: BORROW_ERROR_MESSAGE },
 );
 
 export const endBorrow = defineCommand('endBorrow', async context => {

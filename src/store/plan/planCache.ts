@@ -38,7 +38,7 @@ export const saveEntitlement = defineCommand(
   'saveEntitlement',
   async (context, entitlement: Entitlement | null) => {
     const previous = context.getState().plan;
-    if (previous.isUnknown && !entitlement) {
+    if (previous.isUnknown && entitlement?.expiresAt === undefined && !entitlement?.revoked) {
       return DONE;
     }
     const now = context.services.clock.now();

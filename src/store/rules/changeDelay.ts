@@ -1,13 +1,31 @@
 import type { UNLOCK_DELAY_OPTIONS } from '../../constants/protection';
 import { MINUTE_MS } from '../../constants/time';
 import { applySettings } from '../../domain/rules/editRecords';
-import { selectIsPlanActive } from '../plan/selectors';
+import type { Clock } from '../../services/Clock';
 import { defineCommand, DONE } from '../defineCommand';
+import { selectIsPlanActive } from '../plan/selectors';
+import type { StoreContext } from '../types';
 import { defineGuardedCommand } from './defineGuardedCommand';
 import { saveRecords } from './saveRecords';
 import { selectRulesSettings, selectUnlockStatus } from './selectors';
 
 export type UnlockDelayMinutes = (typeof UNLOCK_DELAY_OPTIONS)[number];
+
+function readClockAnchor(clock: Clock) {
+  return { wallTime: clock.now(), bootClock: clock.readBootClock() };
+}
+
+/** The boot clock restarts with the phone, so each boot needs its own anchor. */
+export async function renewClockAnchor(context: StoreContext): Promise<void> {
+  const settings = selectRulesSettings(context.getState());
+  const clockAnchor = readClockAnchor(context.services.clock);
+  if (
+    settings.unlockDelayMinutes > 0 &&
+    settings.clockAnchor?.bootClock.bootId !== clockAnchor.bootClock.bootId
+  ) {
+    await saveRecords(context, state => applySettings(state, { clockAnchor }));
+  }
+}
 
 /** A new delay drops any unlock request, so it takes effect at once. */
 export const setUnlockDelay = defineGuardedCommand(
@@ -17,7 +35,10 @@ export const setUnlockDelay = defineGuardedCommand(
       return { status: 'needsPlan' };
     }
     if (unlockDelayMinutes !== selectRulesSettings(context.getState()).unlockDelayMinutes) {
-      await saveRecords(context, state => applySettings(state, { unlockDelayMinutes, unlockRequest: null }));
+      const clockAnchor = readClockAnchor(context.services.clock);
+      await saveRecords(context, state =>
+        applySettings(state, { unlockDelayMinutes, unlockRequest: null, clockAnchor }),
+      );
     }
     return DONE;
   },

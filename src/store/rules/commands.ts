@@ -23,7 +23,9 @@ export const setMasterEnabled = defineGuardedCommand(
   'setMasterEnabled',
   async (context, masterEnabled: boolean) => {
     await commitChange(context, (state, now) =>
-      applySettings(state, { masterEnabled, masterChangedAt: now }),
+      masterEnabled === state.rulesSettings.masterEnabled
+        ? state
+        : applySettings(state, { masterEnabled, masterChangedAt: now }),
     );
     return DONE;
   },

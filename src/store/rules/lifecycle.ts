@@ -50,6 +50,14 @@ export const rulesLifecycle: FeatureLifecycle = {
     });
     onStop(services.screenTime.subscribeToThresholds(() => dispatch(handleMonitorSignal())));
     onStop(services.screenTime.subscribeToExpiry(() => dispatch(handleMonitorSignal())));
+    // The user may be leaving for an app whose block began, with its callback lost, while this one was open.
+    onStop(
+      services.appActivity.subscribe(isActive => {
+        if (!isActive) {
+          dispatch(handleMonitorSignal());
+        }
+      }),
+    );
     startPolling(context);
 
     const authTimeout = setTimeout(() => dispatch(confirmPermission()), AUTH_SETTLING_MS);

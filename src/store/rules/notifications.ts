@@ -48,7 +48,7 @@ function buildNotifications(
             title: 'Your rules are unlocked',
             body: `You can change them for the next ${UNLOCK_DURATION_MINUTES} minutes.`,
             deliverAt: unlock.availableAt,
-            route: { name: 'Tabs', params: { screen: 'Rules' } },
+            route: { name: 'Unlock' },
           }
         : null,
     planRenewal:

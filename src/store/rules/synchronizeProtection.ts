@@ -7,6 +7,7 @@ import { getBreaches, getRecentThresholds } from '../../domain/rules/monitorEven
 import { defineCommand, DONE } from '../defineCommand';
 import type { StoreContext } from '../types';
 import { applyProtection, runSyncSteps } from './applyProtection';
+import { renewClockAnchor } from './changeDelay';
 import { saveRecords } from './saveRecords';
 import { selectDailyLimits, selectRulesSettings } from './selectors';
 
@@ -76,7 +77,12 @@ export async function applyWithRegistration(context: StoreContext): Promise<void
 
 /** The full refresh: at launch, on every foreground, at the end of a timer, and as the retry of a failure. */
 export const synchronizeProtection = defineCommand('synchronizeProtection', async context => {
-  await runSyncSteps(context, [checkAuthorization, importMonitorEvents, applyWithRegistration]);
+  await runSyncSteps(context, [
+    checkAuthorization,
+    importMonitorEvents,
+    applyWithRegistration,
+    renewClockAnchor,
+  ]);
   return DONE;
 });
 

@@ -17,34 +17,17 @@ function getEndedTokens(grants: BorrowGrant[], activeGrant: BorrowGrant | null, 
   return new Set(tokens.filter(token => token !== activeGrant?.appToken));
 }
 
-/** A stale window is cancelled last, unless its slot is needed, so that a failure leaves it in service. */
-async function updateWindows(
-  screenTime: ScreenTimeService,
-  requiredWindows: ActivityWindow[],
-  replacesExisting: boolean,
-): Promise<void> {
-  const registeredNames = await screenTime.listWindows();
-  const staleNames = registeredNames.filter(name => !requiredWindows.some(window => window.name === name));
-  let freeSlotCount = MAX_ACTIVITY_COUNT - registeredNames.length;
-  for (const window of requiredWindows) {
-    const isRegistered = registeredNames.includes(window.name);
-    if (!isRegistered && freeSlotCount-- <= 0) {
-      await screenTime.cancelWindow(staleNames.pop() ?? window.name);
-    }
-    if (!isRegistered || replacesExisting) {
-      await screenTime.schedule(window);
-    }
-  }
-  for (const name of staleNames) {
+function findStaleNames(registeredNames: string[], requiredWindows: ActivityWindow[]): string[] {
+  return registeredNames.filter(name => !requiredWindows.some(window => window.name === name));
+}
+
+async function cancelWindows(screenTime: ScreenTimeService, names: string[]): Promise<void> {
+  for (const name of names) {
     await screenTime.cancelWindow(name);
   }
 }
 
-/**
- * Makes Screen Time match `state`. Repeating it is harmless, and the order makes any interruption safe: the
- * policy precedes the thresholds that the monitor checks against it, a borrowed app is shielded before its
- * expiry window is cancelled, and an app is unshielded only after its expiry window is registered.
- */
+/** Makes Screen Time match `state`. It can be repeated, and interrupted between any two calls. */
 export async function writeToScreenTime(
   screenTime: ScreenTimeService,
   state: ProtectionState,
@@ -53,11 +36,29 @@ export async function writeToScreenTime(
 ): Promise<void> {
   const policy = buildProtectionPolicy(state, now);
   const grant = isProtectionActive(state, now) ? getActiveGrant(state.recentGrants, now) : null;
+  const windows = getRequiredWindows(policy, grant, now);
+
+  /** Cancels a stale window only when its slot is needed, so that a failure leaves the others in service. */
+  async function scheduleWindows(batch: ActivityWindow[]): Promise<void> {
+    const registeredNames = batch.length > 0 ? await screenTime.listWindows() : [];
+    const newWindows = batch.filter(window => !registeredNames.includes(window.name));
+    const excessCount = Math.max(0, registeredNames.length + newWindows.length - MAX_ACTIVITY_COUNT);
+    await cancelWindows(screenTime, findStaleNames(registeredNames, windows).slice(0, excessCount));
+    for (const window of replacesWindows ? batch : newWindows) {
+      await screenTime.schedule(window);
+    }
+  }
+
+  // A shield starts only once the callback that ends it is registered.
+  await scheduleWindows(windows.filter(window => window.thresholds.length === 0));
   await screenTime.savePolicy(policy);
+  // A threshold can fire on registration, and the monitor drops one whose limit is not in the policy.
+  await scheduleWindows(windows.filter(window => window.thresholds.length > 0));
+  // A borrowed app is open only while its expiry window is registered.
   for (const token of getEndedTokens(state.recentGrants, grant, now)) {
     await screenTime.shield(token);
   }
-  await updateWindows(screenTime, getRequiredWindows(policy, grant, now), replacesWindows);
+  await cancelWindows(screenTime, findStaleNames(await screenTime.listWindows(), windows));
   if (grant) {
     await screenTime.unshield(grant.appToken);
   }
