@@ -5,9 +5,11 @@ import { startBorrow } from '../../src/store/borrow/commands';
 import { acknowledgeFocus, startFocus } from '../../src/store/focus/commands';
 import { saveCheckIn } from '../../src/store/insights/checkInCommands';
 import { refreshCalmDays } from '../../src/store/insights/refreshCalmDays';
+import { saveDailyLimit } from '../../src/store/rules/commands';
 import { synchronizeProtection } from '../../src/store/rules/synchronizeProtection';
 import type { CheckInDraft } from '../../src/types/insights';
 import { getLocalDate } from '../../src/utils/localTime';
+import { createLimitDraft } from '../../test/protection/drafts';
 import { seedHistory } from '../benchmarks/seedHistory';
 import type { Scenario } from '../Scenario';
 import { onboarded } from './launcher';
@@ -15,6 +17,7 @@ import { activePlan, activeProtection, videoLimit, workBlock } from './protectio
 
 interface SampleDay {
   focusMinutes?: number;
+  focusLabel?: string;
   borrowCount?: number;
   reachesLimit?: boolean;
 }
@@ -43,14 +46,19 @@ const SAMPLE_CHECK_INS: CheckInDraft[] = [
   { mood: 3, note: 'Mornings are fine now, late nights less so.', changes: ['dailyLimit'] },
 ];
 
-function recordSampleDay({ focusMinutes, borrowCount = 0, reachesLimit }: SampleDay): Scenario {
+function recordSampleDay({
+  focusMinutes,
+  focusLabel = 'Write the report',
+  borrowCount = 0,
+  reachesLimit,
+}: SampleDay): Scenario {
   return async (store, { clock, screenTime }) => {
     const advanceMinutes = (minutes: number) => {
       clock.advance(minutes * MINUTE_MS);
       return store.dispatch(synchronizeProtection());
     };
     if (focusMinutes) {
-      await store.dispatch(startFocus({ minutes: focusMinutes, label: 'Write the report' }));
+      await store.dispatch(startFocus({ minutes: focusMinutes, label: focusLabel }));
       await advanceMinutes(focusMinutes);
       await store.dispatch(acknowledgeFocus());
     }
@@ -97,6 +105,16 @@ export const weeksOfUse: Scenario = async (store, services) => {
   for (const [index, draft] of SAMPLE_CHECK_INS.entries()) {
     await store.dispatch(saveCheckIn(addWeeks(weekStart, -index - 1), draft));
   }
+};
+
+/** A reached limit and a completed session today, both with the longest name. Follows `activeProtection`. */
+export const longestRecordNames: Scenario = async (store, services) => {
+  const name = 'Wednesday Morning Commute Maps';
+  await store.dispatch(saveDailyLimit(createLimitDraft({ name, minutes: 135 })));
+  await recordSampleDay({ focusMinutes: 175, focusLabel: `${name} and Notes`, reachesLimit: true })(
+    store,
+    services,
+  );
 };
 
 export const oneWeekOfHeavyUse: Scenario = seedHistory(7);

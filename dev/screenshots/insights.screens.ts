@@ -32,6 +32,8 @@ test('history', async ({ app }) => {
   await capture(app, 'insights-check-in-list');
   await app.press('Week of 11 January');
   await capture(app, 'insights-check-in-edit');
+  await app.press('Delete check-in');
+  await capture(app, 'insights-check-in-delete');
 });
 
 test('days', async ({ app }) => {
@@ -64,4 +66,34 @@ test('check-in', async ({ app }) => {
   await app.press('Save check-in');
   await expect(app.getByText('Check-in saved')).toBeVisible();
   await capture(app, 'insights-check-in-saved');
+});
+
+test('longest names', async ({ app }) => {
+  await app.open({ scenarios: ['onboarded', 'activeProtection', 'longestRecordNames'] });
+  await app.press('Insights', 'tab');
+  await app.press('Wednesday 20 January, today');
+  await capture(app, 'insights-day-longest-names');
+});
+
+test('failed queries', async ({ app }) => {
+  await app.open({ scenarios: ['idleWeeks'] });
+  await app.closeApp();
+  await app.useServices(services => {
+    const { openSqlDriver } = services;
+    services.openSqlDriver = async () => {
+      const driver = await openSqlDriver();
+      const failingPattern = /FROM calm_days WHERE local_date BETWEEN|is_stale/;
+      return {
+        ...driver,
+        queryRows: (sql, parameters) =>
+          failingPattern.test(sql)
+            ? Promise.reject(new Error('disk I/O error'))
+            : driver.queryRows(sql, parameters),
+      };
+    };
+  });
+  await app.openApp();
+  await app.press('Insights', 'tab');
+  await expect(app.getByText('Your calendar couldn’t be loaded.')).toBeVisible();
+  await capture(app, 'insights-failure');
 });

@@ -36,7 +36,13 @@ export function CalendarCard({ firstDate, today, onDayPress }: CalendarCardProps
       {hasFailed ? (
         <QueryFailure subject="Your calendar" onRetry={retry} />
       ) : (
-        <MonthGrid monthStart={monthStart} days={days} today={today} onDayPress={onDayPress} />
+        <MonthGrid
+          monthStart={monthStart}
+          days={days}
+          firstDate={firstDate}
+          today={today}
+          onDayPress={onDayPress}
+        />
       )}
     </Card>
   );

@@ -12,6 +12,7 @@ const STATES = {
   calm: { color: COLORS.accentText, description: 'calm' },
   notCalm: { color: COLORS.textSecondary, description: 'not calm' },
   today: { color: COLORS.text, description: 'today' },
+  loading: { color: COLORS.textFaint, description: 'loading' },
   unrecorded: { color: COLORS.textFaint, description: 'no record' },
 };
 

@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { Screen } from '../../components/Screen';
@@ -62,11 +63,19 @@ export function CheckInForm({ weekStart, checkIn, onSaved }: CheckInFormProps): 
     <Screen
       header={<ScreenHeader title={checkIn ? formatCheckInWeek(weekStart, today) : 'Weekly check-in'} />}
       footer={
-        <Button
-          label={checkIn ? 'Save changes' : 'Save check-in'}
-          isBusy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <>
+          {/* The field's own error may have scrolled out of view. */}
+          {form.submitCount > 0 && !form.isValid && (
+            <AppText variant="caption" align="center" maxScale={1.5}>
+              {form.errors.mood ? 'Pick a mood to save.' : 'Shorten the note to save.'}
+            </AppText>
+          )}
+          <Button
+            label={checkIn ? 'Save changes' : 'Save check-in'}
+            isBusy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
       }
     >
       {firstDate < today && (

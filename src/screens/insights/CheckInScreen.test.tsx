@@ -131,12 +131,12 @@ test('a draft begun on Sunday stays in its week after midnight', async () => {
 });
 
 test.each([
-  ['Fewer apps', 'Edit your launcher', /launcher/i],
-  ['Quieter Home Screen', 'Hide Home Screen pages', /Home Screen/],
+  ['Fewer apps', 'Edit your launcher', 'Apps'],
+  ['Quieter Home Screen', 'Hide Home Screen pages', 'Hide pages'],
   ['Protected hours', 'Add a time block', /time block/i],
   ['Less time in an app', 'Add a daily limit', /daily limit/i],
   ['More Focus', 'Start a Focus', /Focus/],
-  ['Fewer Borrows', 'Adjust Borrow', /Borrow/],
+  ['Fewer Borrows', 'Adjust Borrow', 'Borrow settings'],
   ['Less scrolling', 'Choose social filters', /Social/],
 ])('after a save, "%s" links to its screen', async (chipLabel, linkLabel, expectedHeading) => {
   await openCheckIn();

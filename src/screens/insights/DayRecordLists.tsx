@@ -1,5 +1,4 @@
 import Gauge from 'lucide-react-native/icons/gauge';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { ListCard } from '../../components/ListCard';
@@ -7,13 +6,12 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
 import { COLORS } from '../../constants/theme';
-import { MINUTE_MS } from '../../constants/time';
 import { useFormatTime } from '../../hooks/useFormatTime';
-import type { BorrowGrant } from '../../types/borrow';
 import type { FocusSession } from '../../types/focus';
 import type { DayRecords } from '../../types/insights';
 import type { Breach } from '../../types/rules';
 import { formatMinutes } from '../../utils/formatTime';
+import { GrantRow } from './GrantRow';
 
 interface DayRecordListsProps {
   records: DayRecords;
@@ -29,8 +27,8 @@ function describeSession({ state, focusedMinutes, plannedMinutes }: FocusSession
   }[state];
 }
 
-function describeGrant({ startedAt, endsAt }: BorrowGrant): string {
-  return formatMinutes(Math.max(1, Math.round((endsAt - startedAt) / MINUTE_MS)));
+function describeBreach({ limitMinutes, isDismissed }: Breach): string {
+  return `${formatMinutes(limitMinutes)} limit${isDismissed ? ', dismissed' : ''}`;
 }
 
 export function DayRecordLists({ records, onDismissBreach }: DayRecordListsProps): ReactElement {
@@ -40,7 +38,7 @@ export function DayRecordLists({ records, onDismissBreach }: DayRecordListsProps
       key={breach.limitId}
       icon={Gauge}
       title={breach.limitName ?? 'A deleted limit'}
-      subtitle={`${formatTime(breach.occurredAt)} · ${formatMinutes(breach.limitMinutes)} limit${breach.isDismissed ? ', dismissed' : ''}`}
+      subtitle={`${formatTime(breach.occurredAt)} · ${describeBreach(breach)}`}
       titleColor={breach.isDismissed ? COLORS.textMuted : undefined}
       control={
         !breach.isDismissed && <TextButton label="Not right?" onPress={() => onDismissBreach(breach)} />
@@ -56,14 +54,7 @@ export function DayRecordLists({ records, onDismissBreach }: DayRecordListsProps
       subtitle={`${formatTime(session.startedAt)} · ${describeSession(session)}`}
     />
   ));
-  const grantRows = records.grants.map(grant => (
-    <ListRow
-      key={grant.id}
-      icon={Hourglass}
-      title="Borrowed an app"
-      subtitle={`${formatTime(grant.startedAt)} · ${describeGrant(grant)}`}
-    />
-  ));
+  const grantRows = records.grants.map(grant => <GrantRow key={grant.id} grant={grant} />);
 
   return (
     <>

@@ -50,7 +50,7 @@ function DayContent({ details, isToday, onDismissBreach }: DayContentProps): Rea
 }
 
 export function DaySheet({ date, today, onClose }: DaySheetProps): ReactElement {
-  const runGuardedCommand = useGuardedCommand();
+  const dispatchGuarded = useGuardedCommand();
   const [breach, setBreach] = useState<Breach | null>(null);
   const { data, hasFailed, retry } = useInsightsQuery(queryDay, date ?? today);
   // The sheet opens once its date has loaded, so that its height does not jump.
@@ -72,7 +72,7 @@ export function DaySheet({ date, today, onClose }: DaySheetProps): ReactElement 
         title="Did iOS get this wrong?"
         message={`It sometimes reports a limit too early. Dismiss this one and it stops counting${shieldNote}.`}
         actions={[
-          { label: 'Dismiss this report', onPress: () => breach && runGuardedCommand(dismissBreach(breach)) },
+          { label: 'Dismiss this report', onPress: () => breach && dispatchGuarded(dismissBreach(breach)) },
         ]}
         cancelLabel="Keep it"
         onClose={() => setBreach(null)}

@@ -16,6 +16,7 @@ import { CalendarDay, CAPSULE_HEIGHT, type DayState } from './CalendarDay';
 interface MonthGridProps {
   monthStart: LocalDate;
   days: CalmDay[];
+  firstDate: LocalDate;
   today: LocalDate;
   onDayPress(date: LocalDate): void;
 }
@@ -24,14 +25,17 @@ function getRunFrame({ startIndex, length }: Run): ViewStyle {
   return { left: `${(100 * startIndex) / DAYS_PER_WEEK}%`, width: `${(100 * length) / DAYS_PER_WEEK}%` };
 }
 
-export function MonthGrid({ monthStart, days, today, onDayPress }: MonthGridProps): ReactElement {
+export function MonthGrid({ monthStart, days, firstDate, today, onDayPress }: MonthGridProps): ReactElement {
   const getDayState = (date: LocalDate | null): DayState => {
-    const day = days.find(candidate => candidate.date === date);
-    if (!day || day.date > today) {
+    if (!date || date < firstDate || date > today) {
       return 'unrecorded';
     }
-    if (day.date === today) {
+    if (date === today) {
       return 'today';
+    }
+    const day = days.find(candidate => candidate.date === date);
+    if (!day) {
+      return 'loading';
     }
     return day.calm ? 'calm' : 'notCalm';
   };
