@@ -1,3 +1,4 @@
+import { UNAUTHORIZED_ERROR_CODE } from '../../src/services/ScreenTimeService';
 import { readNativeBindings } from './readNativeBindings';
 import { readSwiftModules } from './readSwiftModules';
 import { readText } from './repositoryFiles';
@@ -17,6 +18,12 @@ test('TypeScript requires exactly the modules that Swift defines', () => {
   const requiredNames = [...modules, ...views].map(binding => binding.name);
 
   expect(new Set(requiredNames)).toEqual(new Set(swiftModules.map(module => module.name)));
+});
+
+test('Swift throws the error code that TypeScript reads as missing permission', () => {
+  expect(readText('modules/quietline-native/ios/Errors/ScreenTimeUnauthorizedException.swift')).toContain(
+    `code: String { "${UNAUTHORIZED_ERROR_CODE}" }`,
+  );
 });
 
 describe.each(modules)('module $name', ({ name, functions, events }) => {
