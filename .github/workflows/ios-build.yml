@@ -22,6 +22,11 @@ jobs:
     steps:
       - uses: actions/checkout@v5
 
+      # Expo's precompiled modules need Xcode 26.4 or later, and the runner's default can be older.
+      - uses: maxim-lobanov/setup-xcode@v1
+        with:
+          xcode-version: latest-stable
+
       - uses: actions/setup-node@v5
         with:
           node-version: 22

@@ -39,6 +39,10 @@ describe.each(extensionNames)('%s', name => {
     expect(keys.map(getSetting)).toEqual(['YES', 'YES', 'YES']);
   });
 
+  test('runs without the preview library in Debug, as it does in Release', () => {
+    expect(readTarget(name, 'Debug').getSetting('ENABLE_DEBUG_DYLIB')).toBe('NO');
+  });
+
   test('imports no pod', () => {
     expect(listImports(name).filter(module => /^(Expo|React|Quietline)/.test(module))).toEqual([]);
   });
