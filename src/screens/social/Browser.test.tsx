@@ -110,6 +110,19 @@ describe('links', () => {
     expect(getPage().urls).toEqual([HOME_URL]);
   });
 
+  test('an in-page navigation from Facebook’s sign-in to its feed gets Facebook’s filters', async () => {
+    await followLink('https://www.instagram.com/');
+    await followLink('https://m.facebook.com/login/');
+
+    await applyChange(() =>
+      getPage().getProps().onPageChange({ url: 'https://m.facebook.com/', canGoBack: true }),
+    );
+    expect(getPage().scripts).toEqual([buildPageScript('facebook', ['feed', 'shortVideo'])]);
+
+    await press('Close');
+    expect(screen.getByText('instagram.com')).toBeOnTheScreen();
+  });
+
   test('another website opens in Safari only after a tap', async () => {
     await followLink('https://x.com.example.org/a');
     expect(services.calls.openedWebsites).toEqual([]);

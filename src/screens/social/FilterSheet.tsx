@@ -55,7 +55,12 @@ export function FilterSheet({
 
   return (
     <>
-      <Sheet isOpen={isOpen && !isConfirmingSignOut} title={`Hide on ${name}`} onClose={onClose}>
+      <Sheet
+        isOpen={isOpen && !isConfirmingSignOut}
+        title={`Hide on ${name}`}
+        footer={children}
+        onClose={onClose}
+      >
         <Section footnote={`Filters apply here, not in the ${name} app.`}>
           <ListCard>
             {getFilterKeys(platform).map(filterKey => (
@@ -82,7 +87,6 @@ export function FilterSheet({
             />
           </ListCard>
         </Section>
-        {children}
       </Sheet>
       <ActionSheet
         isOpen={isConfirmingSignOut}

@@ -1,5 +1,6 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { decideLink } from '../../domain/social/linkPolicy';
+import { SITES } from '../../domain/social/sites';
 import { buildLeaveRedirectScript } from '../../domain/social/siteUrls';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
@@ -63,6 +64,16 @@ export function useLinkHandler(
     view.current?.runScript(buildLeaveRedirectScript(platform));
     return false;
   };
+
+  // An in-page navigation makes no request, and can lead from Facebook's sign-in for Instagram to Facebook's feed.
+  const leaveOtherPlatform = useEffectEvent(() => {
+    const request: NavigationRequest = { url: currentUrl, cause: 'other', isTopFrame: true };
+    if (decideLink(request, { platform, currentUrl, pendingUrl: null }).type === 'openPlatform') {
+      handleRequest(request);
+      loadUrl(SITES[platform].homeUrl);
+    }
+  });
+  useEffect(() => leaveOtherPlatform(), [currentUrl]);
 
   return { externalUrl, clearExternalUrl: () => setExternalUrl(null), loadUrl, handleRequest };
 }
