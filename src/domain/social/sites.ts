@@ -1,7 +1,7 @@
 import type { Platform } from '../../types/filters';
 
 /** Every `…Hosts` entry is an exact, lower-case host name. */
-export interface Site {
+interface Site {
   name: string;
   homeUrl: string;
   messagesUrl?: string;
