@@ -45,9 +45,9 @@ export function createPreview(container: HTMLElement): Preview {
   const services: PreviewServices = {
     ...previewServices,
     async openSqlDriver() {
-      const driver = await previewServices.openSqlDriver();
       let markClosed = () => {};
       databaseClosed = new Promise(resolve => (markClosed = resolve));
+      const driver = await previewServices.openSqlDriver();
       return { ...driver, close: () => driver.close().finally(markClosed) };
     },
   };

@@ -31,6 +31,7 @@ test('Home: a streak, a block and the check-in', async ({ app }) => {
   await capture(app, 'home-block');
   await app.getByText('Focus').hover();
   await app.page.mouse.wheel(0, 1000);
+  await app.getByText('Send feedback').scrollIntoViewIfNeeded();
   await capture(app, 'home-scrolled');
 });
 

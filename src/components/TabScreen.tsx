@@ -5,6 +5,10 @@ import { COLORS, SIZES, SPACING } from '../constants/theme';
 import { useServices } from '../hooks/useServices';
 import { useTabBarOffset } from '../hooks/useTabBarOffset';
 
+const FADE_HEIGHT = 56;
+/** How far the end of the fade reaches behind the floating controls. */
+const FADE_OVERLAP = 16;
+
 interface TabScreenProps {
   /** Floats above the tab bar. */
   overlay?: ReactNode;
@@ -19,12 +23,9 @@ export function TabScreen({ overlay, children }: TabScreenProps): ReactElement {
   const coveredHeight = tabBarTop + (overlay ? SIZES.touchTarget + SPACING.gap : 0);
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <EdgeFade fadeHeight={coveredHeight + SPACING.section}>
-        <ScrollView
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={[styles.content, { paddingBottom: coveredHeight + SPACING.section }]}
-        >
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: coveredHeight - FADE_OVERLAP }]}>
+      <EdgeFade fadeHeight={FADE_HEIGHT}>
+        <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
       </EdgeFade>
@@ -35,7 +36,13 @@ export function TabScreen({ overlay, children }: TabScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.screen },
-  content: { flexGrow: 1, gap: SPACING.section, paddingHorizontal: SPACING.gutter, paddingTop: 12 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.section,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: 12,
+    paddingBottom: FADE_HEIGHT,
+  },
   overlay: {
     position: 'absolute',
     left: SPACING.gutter,

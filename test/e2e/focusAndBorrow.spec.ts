@@ -41,6 +41,7 @@ test('Acceptance check 7: without the plan, Focus is a timer and logs a session 
 test('a paused Focus session survives a reload', async ({ app }) => {
   await app.open({ scenarios: ['onboarded', 'runningFocus'] });
   await app.press('Focus');
+  await app.advanceClock(1);
   await app.press('Pause');
   await expect(app.getByRole('button', 'Resume')).toBeVisible();
   const pausedTime = await app.phone.getByRole('timer').innerText();

@@ -21,7 +21,7 @@ import { toastRequested } from '../../store/app/slice';
 import { pickBorrowApp, startBorrow, type BorrowPickResult } from '../../store/borrow/commands';
 import { selectBorrowableApps, selectBorrowSettings } from '../../store/borrow/selectors';
 import { formatMinutesInWords } from '../../utils/formatTime';
-import { BorrowableAppRow } from './BorrowableAppRow';
+import { BorrowableApps } from './BorrowableApps';
 
 const PICK_MESSAGES: Partial<Record<BorrowPickResult['status'], string>> = {
   notOneApp: 'Choose just one app, not several or a category.',
@@ -96,27 +96,17 @@ export function BorrowForm({ header, remainingCount, canPickAnotherApp }: Borrow
         <HeroNumber value={remainingCount} caption={`of ${settings.dailyCount} left today`} />
         <AppText>Open one blocked app for a few minutes.</AppText>
       </View>
-      <Section title="Blocked now">
+      <BorrowableApps apps={apps} selectedToken={selectedApp?.appToken} onSelect={setChosenToken} />
+      {canPickAnotherApp && (
         <ListCard>
-          {apps.map((app, index) => (
-            <BorrowableAppRow
-              key={app.appToken}
-              app={app}
-              rowNumber={index + 1}
-              isSelected={app === selectedApp}
-              onSelect={() => setChosenToken(app.appToken)}
-            />
-          ))}
-          {canPickAnotherApp && (
-            <ListRow
-              icon={LayoutGrid}
-              title="Another app"
-              subtitle="From a blocked category"
-              onPress={handlePickApp}
-            />
-          )}
+          <ListRow
+            icon={LayoutGrid}
+            title="Another app"
+            subtitle="From a blocked category"
+            onPress={handlePickApp}
+          />
         </ListCard>
-      </Section>
+      )}
       <Section title="How long">
         <SliderCard
           label="Length"

@@ -5,8 +5,10 @@ import { Card } from '../../components/Card';
 import { CountdownLayout } from '../../components/CountdownLayout';
 import { CountdownRing } from '../../components/CountdownRing';
 import { Screen } from '../../components/Screen';
+import { TextButton } from '../../components/TextButton';
 import { SPACING } from '../../constants/theme';
 import { SECOND_MS } from '../../constants/time';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useFormatTime } from '../../hooks/useFormatTime';
 import { useServices } from '../../hooks/useServices';
@@ -20,11 +22,12 @@ interface RunningGrantProps {
 
 export function RunningGrant({ header, grant }: RunningGrantProps): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const formatTime = useFormatTime();
   const { TokenLabel } = useServices().views;
 
   return (
-    <Screen header={header} footer={<Button label="End now" onPress={() => dispatch(endBorrow())} />}>
+    <Screen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
       <CountdownLayout
         title="It’s open"
         subtitle={`It blocks again by itself at ${formatTime(grant.endsAt)}.`}
@@ -35,6 +38,8 @@ export function RunningGrant({ header, grant }: RunningGrantProps): ReactElement
         />
         <Card style={styles.appCard}>
           <TokenLabel token={grant.appToken} kind="application" style={styles.appLabel} />
+          {/* Not in the bottom bar, where it would receive the second tap of a double tap on Borrow. */}
+          <TextButton label="End now" onPress={() => dispatch(endBorrow())} />
         </Card>
       </CountdownLayout>
     </Screen>
@@ -42,6 +47,11 @@ export function RunningGrant({ header, grant }: RunningGrantProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  appCard: { paddingVertical: SPACING.gapLarge },
-  appLabel: { width: '100%', height: 36 },
+  appCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gapLarge,
+    paddingVertical: SPACING.gapSmall,
+  },
+  appLabel: { flex: 1, height: 36 },
 });

@@ -28,7 +28,7 @@ export function FocusBlockingSummary(): ReactElement {
       <Notice
         icon={Timer}
         title="Timer only"
-        message={`To block apps as well, Focus needs ${requirement}.`}
+        message={`Blocking apps needs ${requirement}.`}
         link={{ label, onPress: () => dispatch(navigationRequested(route)) }}
       />
     );

@@ -71,6 +71,15 @@ test('a double tap starts one session', async () => {
   expect(readSessions(services)).toHaveLength(1);
 });
 
+test('the second tap of a double tap does not pause the new session', async () => {
+  const services = await openFocus();
+
+  await press('Start Focus');
+  await press('Pause');
+
+  expect(readSessions(services)).toEqual([{ state: 'running', blocking: 0 }]);
+});
+
 test('a running session keeps counting while the app is closed', async () => {
   const services = await openFocus([runningFocus]);
   await closeApp(services);
@@ -109,6 +118,7 @@ test('asks for apps at the first blocking session, and then blocks them', async 
 
 test('pausing lifts the shields', async () => {
   const services = await openFocus(BLOCKING_SCENARIOS);
+  await advanceClock(services, 1);
 
   await press('Pause');
 

@@ -83,7 +83,7 @@ export function FocusSetup(): ReactElement {
       <ActionSheet
         isOpen={isAskingForApps}
         title="Block apps while you focus?"
-        message="Choose them once, and every session blocks them."
+        message="Choose them once, for every session."
         actions={[
           { label: 'Choose apps', variant: 'primary', onPress: () => navigation.navigate('FocusSettings') },
           { label: 'Just the timer', onPress: handleStart },

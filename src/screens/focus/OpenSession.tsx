@@ -12,11 +12,14 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { getRemainingSeconds } from '../../domain/focus/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useFormatTime } from '../../hooks/useFormatTime';
+import { useServices } from '../../hooks/useServices';
 import { endFocus, pauseFocus, resumeFocus } from '../../store/focus/commands';
 import { selectFocusSettings } from '../../store/focus/selectors';
 import type { FocusSession } from '../../types/focus';
 import type { BlockSelection } from '../../types/screenTime';
 import { formatCount } from '../../utils/formatCount';
+
+const DOUBLE_TAP_MS = 500;
 
 interface OpenSessionProps {
   session: FocusSession;
@@ -35,10 +38,18 @@ function describeBlocking({
 /** A running or paused session. */
 export function OpenSession({ session, isBlocking }: OpenSessionProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { clock } = useServices();
   const formatTime = useFormatTime();
   const { selection } = useAppSelector(selectFocusSettings);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const isPaused = session.state === 'paused';
+
+  const handleTogglePause = () => {
+    // This button replaces Start, so it would receive the second tap of a double tap.
+    if (Math.abs(clock.now() - session.startedAt) > DOUBLE_TAP_MS) {
+      dispatch(isPaused ? resumeFocus() : pauseFocus());
+    }
+  };
 
   return (
     <Screen
@@ -49,7 +60,7 @@ export function OpenSession({ session, isBlocking }: OpenSessionProps): ReactEle
           <Button
             label={isPaused ? 'Resume' : 'Pause'}
             icon={isPaused ? Play : Pause}
-            onPress={() => dispatch(isPaused ? resumeFocus() : pauseFocus())}
+            onPress={handleTogglePause}
           />
         </ButtonRow>
       }
