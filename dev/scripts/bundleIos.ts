@@ -13,7 +13,7 @@ function buildBundle(): void {
   const options = [
     ['--platform', 'ios'],
     ['--dev', 'false'],
-    ['--minify', 'true'],
+    ['--minify', 'false'],
     ['--entry-file', 'index.tsx'],
     ['--bundle-output', BUNDLE_PATH],
     ['--sourcemap-output', SOURCE_MAP_PATH],
