@@ -60,3 +60,14 @@ export const advancePastTimer = defineAction(
     return simulation.advanceMinutes(((grant ?? focus)?.remainingMinutes ?? 1) + values.extraMinutes);
   },
 );
+
+export const advanceToCooldownEnd = defineAction(
+  'advanceToCooldownEnd',
+  { earlyMinutes: fc.nat(1) },
+  (simulation, values) => {
+    const { grant, borrowSettings } = simulation.model;
+    return simulation.advanceMinutes(
+      (grant?.remainingMinutes ?? 1) + borrowSettings.cooldownMinutes - values.earlyMinutes,
+    );
+  },
+);
