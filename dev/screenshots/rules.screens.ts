@@ -95,7 +95,7 @@ test('daily limit editor', async ({ app }) => {
 
 test('permission', async ({ app }) => {
   await openRules(app, ['activePlan', 'rulesWithoutApps']);
-  await app.press('Set up Screen Time');
+  await app.press('Allow Screen Time');
   await capture(app, 'setup-permission');
   await app.useServices(({ screenTime }) => screenTime.rejectNextCall('requestAuth'));
   await app.press('Continue');
@@ -120,7 +120,7 @@ test('permission while iOS asks', async ({ app }) => {
   await app.useServices(({ screenTime }) => {
     screenTime.requestAuth = () => new Promise(() => undefined);
   });
-  await app.press('Set up Screen Time');
+  await app.press('Allow Screen Time');
   await app.press('Continue');
   await capture(app, 'setup-permission-checking');
 });
@@ -133,7 +133,7 @@ test('choosing apps again', async ({ app }) => {
     'alwaysAvailableApps',
     'revokedPermission',
   ]);
-  await app.press('Set up Screen Time');
+  await app.press('Allow Screen Time');
   await capture(app, 'setup-permission-revoked');
   await app.press('Allow again');
   await app.press('Choose for Always available');

@@ -3,17 +3,18 @@ import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { CountdownLayout } from '../../../components/CountdownLayout';
+import { CountdownRing } from '../../../components/CountdownRing';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { UNLOCK_DURATION_MINUTES } from '../../../constants/protection';
-import { COLORS, TONES } from '../../../constants/theme';
+import { SECOND_MS } from '../../../constants/time';
 import type { ScreenProps } from '../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { cancelUnlock, requestUnlock } from '../../../store/rules/changeDelay';
 import { selectRulesSettings } from '../../../store/rules/selectors';
 import { formatMinutesInWords } from '../../../utils/formatTime';
-import { UnlockCountdown } from './UnlockCountdown';
 import { useFormatUpcomingTime } from './useFormatUpcomingTime';
 import { useUnlockPhase } from './useUnlockPhase';
 
@@ -60,23 +61,30 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
     case 'waiting':
       return (
         <Screen header={header} footer={renderFooter('Cancel request', 'Done')}>
-          <UnlockCountdown
+          <CountdownLayout
             title={`Unlocks at ${formatUpcomingTime(phase.endsAt)}`}
-            message={`You can close Quietline meanwhile. Come back within ${UNLOCK_DURATION_MINUTES} minutes of that time.`}
-            totalMinutes={unlockDelayMinutes}
-            color={TONES.information.text}
-          />
+            subtitle={`You can close Quietline meanwhile. Come back within ${UNLOCK_DURATION_MINUTES} minutes of that time.`}
+          >
+            <CountdownRing
+              totalSeconds={unlockDelayMinutes * 60}
+              isDimmed
+              getRemainingSeconds={now => Math.ceil((phase.endsAt - now) / SECOND_MS)}
+            />
+          </CountdownLayout>
         </Screen>
       );
     case 'unlocked':
       return (
         <Screen header={header} footer={renderFooter('Lock now', 'Continue')}>
-          <UnlockCountdown
+          <CountdownLayout
             title="Your rules are unlocked"
-            message={`Make your changes before ${formatUpcomingTime(phase.endsAt)}.`}
-            totalMinutes={UNLOCK_DURATION_MINUTES}
-            color={COLORS.accent}
-          />
+            subtitle={`Make your changes before ${formatUpcomingTime(phase.endsAt)}.`}
+          >
+            <CountdownRing
+              totalSeconds={UNLOCK_DURATION_MINUTES * 60}
+              getRemainingSeconds={now => Math.ceil((phase.endsAt - now) / SECOND_MS)}
+            />
+          </CountdownLayout>
         </Screen>
       );
   }

@@ -6,12 +6,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
+import { getRemedy } from '../../../components/rules/getRemedy';
 import type { ProtectionStatus } from '../../../domain/rules/protectionStatus';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useAppSelector } from '../../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { navigationRequested } from '../../../store/app/slice';
 import { selectIsSyncFailing, selectMissingSelections } from '../../../store/rules/selectors';
-
-const PERMISSION_ACTION = { buttonLabel: 'Set up Screen Time', route: 'Permission' } as const;
 
 const BANNERS = {
   noPlan: {
@@ -19,54 +18,46 @@ const BANNERS = {
     icon: Lock,
     title: 'Blocking needs the plan',
     message: 'Your rules stay here and start as soon as the plan is on.',
-    buttonLabel: 'See the plan',
-    route: 'Plan',
   },
   planExpired: {
     tone: 'warning',
     icon: Lock,
     title: 'Your plan has ended',
     message: 'Your rules are kept, and start again when you renew.',
-    buttonLabel: 'See the plan',
-    route: 'Plan',
   },
   permissionNeeded: {
     tone: 'information',
     icon: ShieldAlert,
     title: 'Blocking needs Screen Time',
     message: 'iOS asks once before Quietline may block apps.',
-    ...PERMISSION_ACTION,
   },
   permissionDenied: {
     tone: 'warning',
     icon: ShieldAlert,
     title: 'Screen Time isn’t allowed',
     message: 'Your rules can’t block anything without it.',
-    ...PERMISSION_ACTION,
   },
   permissionRevoked: {
     tone: 'warning',
     icon: ShieldAlert,
     title: 'Screen Time was turned off',
     message: 'Allow it again, then choose your apps once more.',
-    ...PERMISSION_ACTION,
   },
   newPhone: {
     tone: 'warning',
     icon: Smartphone,
     title: 'Set up blocking on this iPhone',
     message: 'Your rules came across. Allow Screen Time, then choose their apps again.',
-    ...PERMISSION_ACTION,
   },
   needsApps: {
     tone: 'warning',
     icon: LayoutGrid,
     title: 'Some apps aren’t chosen yet',
     message: 'A rule blocks nothing until it has its apps.',
-    buttonLabel: 'Choose apps',
-    route: 'ChooseApps',
   },
 } as const;
+
+const CHOOSE_APPS_REMEDY = { label: 'Choose apps', route: { name: 'ChooseApps' } } as const;
 
 interface ProtectionBannerProps {
   protection: ProtectionStatus;
@@ -74,7 +65,7 @@ interface ProtectionBannerProps {
 
 /** The first thing that keeps the rules from blocking, with its remedy. */
 export function ProtectionBanner({ protection }: ProtectionBannerProps): ReactElement | null {
-  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const isSyncFailing = useAppSelector(selectIsSyncFailing);
   const needsApps = useAppSelector(selectMissingSelections).length > 0;
 
@@ -92,10 +83,10 @@ export function ProtectionBanner({ protection }: ProtectionBannerProps): ReactEl
   if (!reason || reason === 'masterOff') {
     return null;
   }
-  const { buttonLabel, route, ...notice } = BANNERS[reason];
+  const { label, route } = reason === 'needsApps' ? CHOOSE_APPS_REMEDY : getRemedy(reason);
   return (
-    <Notice {...notice}>
-      <Button label={buttonLabel} onPress={() => navigation.navigate(route)} />
+    <Notice {...BANNERS[reason]}>
+      <Button label={label} onPress={() => dispatch(navigationRequested(route))} />
     </Notice>
   );
 }

@@ -53,7 +53,7 @@ export function SetupResultScreen({ navigation }: ScreenProps<'SetupResult'>): R
     case 'planExpired':
       return renderResult(RESULTS.needsPlan, 'See the plan', () => navigation.replace('Plan'));
     default:
-      return renderResult(RESULTS.needsPermission, 'Set up Screen Time', continueSetup);
+      return renderResult(RESULTS.needsPermission, 'Allow Screen Time', continueSetup);
   }
 }
 
