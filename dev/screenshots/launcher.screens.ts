@@ -11,6 +11,7 @@ test('onboarding', async ({ app }) => {
   await app.getByText('Essentials').scrollIntoViewIfNeeded();
   await capture(app, 'onboarding-apps');
   await app.press('Continue with 4 apps');
+  await app.press('Paper', 'radio');
   await capture(app, 'onboarding-presets');
   await app.press('Continue');
   await app.getByRole('button', 'Later').waitFor();

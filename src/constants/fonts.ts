@@ -1,6 +1,6 @@
 import type { WidgetFont } from '../types/launcherFile';
 
-export interface LauncherFont {
+interface LauncherFont {
   displayName: string;
   /** React Native's `fontFamily`. */
   fontFamily: string;

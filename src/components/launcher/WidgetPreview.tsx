@@ -40,7 +40,7 @@ export function WidgetPreview({
     ...(size === 'fitRows'
       ? { paddingVertical: FITTED_VERTICAL_PADDING }
       : { width: layout.width * scale, height: layout.height * scale }),
-    paddingHorizontal: layout.horizontalPadding * scale,
+    paddingHorizontal: layout.horizontalPadding * scale - SIZES.border,
     borderRadius: RADII.widget * scale,
     backgroundColor: design.backgroundColor,
   };

@@ -8,8 +8,8 @@ const VERTICAL_PADDING = 10;
 const HORIZONTAL_PADDING: Record<WidgetSize, number> = { small: 16, medium: 24, large: 28 };
 const DATE_LINE = { fontSize: 13, height: 24 };
 const SMALL_DATE_LINE = { fontSize: 11, height: 20 };
-/** An upper estimate of the average character's width, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
+/** Estimated text width in ems. The allowance covers wide capitals, which weigh most in short labels. */
+const TEXT_WIDTH = { perCharacter: 0.56, allowance: 0.8 };
 /** A label that would need smaller text than this is truncated, instead of shrinking every row. */
 const MIN_FONT_SIZE_FOR_WIDTH = 16;
 
@@ -21,7 +21,7 @@ export function getLineHeight(fontSize: number): number {
 
 function getMaxFontSizeForWidth(rows: Row[], availableWidth: number): number {
   const fontSizes = rows.map(({ label }) =>
-    Math.floor(availableWidth / (countGraphemes(label) * CHARACTER_WIDTH_RATIO)),
+    Math.floor(availableWidth / (countGraphemes(label) * TEXT_WIDTH.perCharacter + TEXT_WIDTH.allowance)),
   );
   return Math.min(...fontSizes.filter(fontSize => fontSize >= MIN_FONT_SIZE_FOR_WIDTH));
 }

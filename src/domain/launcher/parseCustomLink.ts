@@ -1,6 +1,6 @@
 export type LinkRefusal = 'empty' | 'tooLong' | 'malformed' | 'unsafeScheme' | 'ownScheme';
 
-export type ParsedLink = { status: 'valid'; url: string } | { status: LinkRefusal };
+type ParsedLink = { status: 'valid'; url: string } | { status: LinkRefusal };
 
 const MAX_LINK_LENGTH = 2000;
 const OWN_SCHEME = 'quietline';

@@ -7,7 +7,7 @@ interface IndexedApp {
   alternateKeys: string[];
 }
 
-export type SearchIndex = IndexedApp[];
+type SearchIndex = IndexedApp[];
 
 const RANKS = { exactName: 0, namePrefix: 1, alternatePrefix: 2, substring: 3 };
 

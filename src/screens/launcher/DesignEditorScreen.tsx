@@ -8,6 +8,7 @@ import { SPACING } from '../../constants/theme';
 import { getUniqueDesignName, hasSameContent } from '../../domain/launcher/designs';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useServices } from '../../hooks/useServices';
 import { toastRequested } from '../../store/app/slice';
 import { createDesign, editDesign } from '../../store/launcher/designCommands';
@@ -30,6 +31,7 @@ export function DesignEditorScreen({ route }: ScreenProps<'DesignEditor'>): Reac
   const [isNaming, setIsNaming] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
   const previewRef = useRef<PreviewPanelHandle>(null);
+  const buttonStyle = useIsLargeText() ? styles.contentWidthButton : styles.equalWidthButton;
   const draft = { ...design, ...changes };
 
   const handleChange = (newChanges: Partial<DesignDraft>) =>
@@ -74,11 +76,11 @@ export function DesignEditorScreen({ route }: ScreenProps<'DesignEditor'>): Reac
             <Button
               label="Save as new"
               variant="neutral"
-              style={styles.button}
+              style={buttonStyle}
               onPress={() => setIsNaming(true)}
             />
           )}
-          <Button label="Save" style={styles.button} onPress={isNew ? () => setIsNaming(true) : handleSave} />
+          <Button label="Save" style={buttonStyle} onPress={isNew ? () => setIsNaming(true) : handleSave} />
         </View>
       }
     >
@@ -103,6 +105,6 @@ export function DesignEditorScreen({ route }: ScreenProps<'DesignEditor'>): Reac
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.gapLarge },
-  // Equal widths, until large text needs more for the longer label.
-  button: { flexGrow: 1, minWidth: '38%' },
+  equalWidthButton: { flex: 1 },
+  contentWidthButton: { flexGrow: 1 },
 });

@@ -16,15 +16,24 @@ import { onboardingProgressed } from '../../store/preferences/slice';
 import { OnboardingHeader } from './OnboardingHeader';
 
 const PRESET_NAMES = Object.keys(PRESETS) as PresetName[];
+const COLUMN_COUNT = 3;
 const RING = { width: 2, gap: 3 };
+/** The title, two rows of presets and the bars, so that they fit without scrolling on most phones. */
+const HEIGHT_OUTSIDE_PREVIEW = 616;
+const MIN_PREVIEW_HEIGHT = 150;
 
 export function PresetStep(): ReactElement {
   const dispatch = useAppDispatch();
   const { entryDrafts, presetName } = useAppSelector(state => state.preferences.onboarding);
   const [isSaving, setIsSaving] = useState(false);
-  const tileWidth = Math.floor((useSafeAreaFrame().width - 2 * SPACING.gutter - SPACING.gap) / 2);
-  const scale = (tileWidth - 2 * (RING.width + RING.gap)) / WIDGET_DIMENSIONS.large.width;
-  const ringRadius = RADII.widget * scale + RING.gap + RING.width;
+  const frame = useSafeAreaFrame();
+  const previewScale =
+    Math.max(MIN_PREVIEW_HEIGHT, frame.height - HEIGHT_OUTSIDE_PREVIEW) / WIDGET_DIMENSIONS.large.height;
+  const tileWidth = Math.floor(
+    (frame.width - 2 * SPACING.gutter - (COLUMN_COUNT - 1) * SPACING.gap) / COLUMN_COUNT,
+  );
+  const tileScale = (tileWidth - 2 * (RING.width + RING.gap)) / WIDGET_DIMENSIONS.small.width;
+  const ringRadius = RADII.widget * tileScale + RING.gap + RING.width;
   const entries = entryDrafts.map(({ label }, index) => ({ id: String(index), label }));
 
   // The launcher is stored before the guide, so that a widget added during the guide already shows it.
@@ -52,6 +61,9 @@ export function PresetStep(): ReactElement {
       }
     >
       <PageTitle title="Choose a look" subtitle="Fonts and colours are yours to change later." />
+      <View style={styles.preview}>
+        <WidgetPreview design={PRESETS[presetName]} entries={entries} size="large" scale={previewScale} />
+      </View>
       <View role="radiogroup" aria-label="Look" style={styles.grid}>
         {PRESET_NAMES.map(name => (
           <Touchable
@@ -65,10 +77,11 @@ export function PresetStep(): ReactElement {
             <View
               style={[styles.ring, { borderRadius: ringRadius }, name === presetName && styles.selectedRing]}
             >
-              <WidgetPreview design={PRESETS[name]} entries={entries} size="large" scale={scale} />
+              <WidgetPreview design={PRESETS[name]} entries={entries} size="small" scale={tileScale} />
             </View>
             <AppText
               variant="label"
+              maxScale={1.5}
               align="center"
               color={name === presetName ? COLORS.accentText : COLORS.textMuted}
             >
@@ -82,6 +95,7 @@ export function PresetStep(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  preview: { alignItems: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap, rowGap: SPACING.gapLarge },
   tile: { gap: 2 },
   ring: {

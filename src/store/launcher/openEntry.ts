@@ -12,7 +12,7 @@ import { setEntryNeedsSetup } from './entryCommands';
 import { selectEntry, selectOpenModes } from './selectors';
 
 /** `unconfirmed`: Shortcuts opened, and only the user can tell whether the app did. */
-export type EntryTestResult = 'opened' | 'failed' | 'unconfirmed';
+type EntryTestResult = 'opened' | 'failed' | 'unconfirmed';
 
 /** Resolves with whether the action succeeded. */
 function performAction(action: LaunchAction): AppThunk<Promise<boolean>> {
