@@ -31,7 +31,7 @@ export function renderIcon(name: keyof typeof ICON_PATHS): string {
 export function renderPicture({ hue }: Topic, aspectRatio = '16/9'): string {
   const hills = ['M0 58L30 36L55 54L95 26L160 60', 'M0 70Q40 44 80 64T160 56', 'M0 78Q50 66 90 78T160 72'];
   return `<svg class="picture" viewBox="0 0 160 90" preserveAspectRatio="xMidYMid slice"
-      style="aspect-ratio:${aspectRatio};background:linear-gradient(hsl(${hue + 40} 45% 42%),hsl(${hue} 80% 76%) 70%)">
+      style="aspect-ratio:${aspectRatio};background:linear-gradient(hsl(228 42% 40%),hsl(${hue} 80% 76%) 70%)">
     <circle cx="68" cy="32" r="10" fill="hsl(${hue + 20} 100% 93%)"/>
     ${hills.map((path, index) => `<path d="${path}V90H0z" fill="hsl(${hue - 20} 28% ${44 - 13 * index}%)"/>`).join('')}
   </svg>`;

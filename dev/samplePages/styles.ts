@@ -3,7 +3,7 @@ export const SAMPLE_STYLES = `
   * { box-sizing: border-box; margin: 0; scrollbar-width: none }
   html { color-scheme: dark; background: #101114; color: #f1f1f1; font: 15px/1.35 'Segoe UI', system-ui, sans-serif }
   body { display: flex; flex-direction: column; min-height: 100vh }
-  quietline-note * { font-family: inherit !important }
+  quietline-note * { font-family: 'Segoe UI', system-ui !important }
   main { flex: 1 }
   ul { padding: 0 }
   a { color: inherit; text-decoration: none }

@@ -18,10 +18,10 @@ const SAMPLE_SITES: Record<Platform, SampleSite> = {
   facebook: renderFacebook,
 };
 
-export const FAILURE_LINKS = { loadError: '#fail-load', termination: '#end-process' };
+export const FAILURE_LINKS = { slowLoad: '#slow-load', loadError: '#fail-load', termination: '#end-process' };
 
-const FOOTER = `<footer><a href="${FAILURE_LINKS.loadError}">Simulate a failed load</a>
-  <a href="${FAILURE_LINKS.termination}">Simulate a crash</a></footer>`;
+const FOOTER = `<footer>Simulate <a href="${FAILURE_LINKS.slowLoad}">a slow load</a>
+  <a href="${FAILURE_LINKS.loadError}">a failed load</a><a href="${FAILURE_LINKS.termination}">a crash</a></footer>`;
 
 /** Runs the app's script in the frame's own realm, with `url` in place of the frame's location. */
 export function runPageScript(frameWindow: Window, url: string, script: string): void {

@@ -34,11 +34,13 @@ test('social browser', async ({ app }) => {
   await app.getByText('May not work right now').waitFor();
   await capture(app, 'social-sheet-warning');
   await app.press('Done');
-  await followLink(app, 'Simulate a failed load');
+  await followLink(app, 'a slow load');
+  await capture(app, 'social-browser-loading');
+  await followLink(app, 'a failed load');
   await capture(app, 'social-browser-failed');
   await app.press('Try again');
-  await followLink(app, 'Simulate a crash');
-  await followLink(app, 'Simulate a crash');
+  await followLink(app, 'a crash');
+  await followLink(app, 'a crash');
   await capture(app, 'social-browser-terminated');
   await app.press('Close');
   await capture(app, 'social-hub-warning');
@@ -68,4 +70,9 @@ test('social first-open choice', async ({ app }) => {
   await app.open({ scenarios: ['onboarded', 'instagramEntry', 'activePlan'] });
   await app.press('Instagram');
   await capture(app, 'social-first-open');
+  await app.press('Close');
+  await app.press('Settings', 'tab');
+  await app.press('Plan');
+  await app.press('Instagram');
+  await capture(app, 'social-open-mode-sheet');
 });

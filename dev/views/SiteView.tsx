@@ -30,7 +30,9 @@ export function SiteView({ ref, ...props }: SiteViewProps): ReactElement {
   const handleClick = useEffectEvent((event: MouseEvent) => {
     event.preventDefault();
     const href = (event.target as Element).closest('a')?.getAttribute('href');
-    if (href === FAILURE_LINKS.loadError) {
+    if (href === FAILURE_LINKS.slowLoad) {
+      props.onProgress(0.6);
+    } else if (href === FAILURE_LINKS.loadError) {
       props.onLoadError();
     } else if (href === FAILURE_LINKS.termination) {
       props.onProcessTermination();

@@ -189,3 +189,16 @@ describe('a platform closed by a rule', () => {
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 });
+
+test('a platform chosen in a rule’s editor closes with that rule', async () => {
+  await renderApp({ scenarios: [onboarded, activeProtection, eveningBlock, lateEvening] });
+  await press('Rules', 'tab');
+  await press('Evening');
+  await press('Close Reddit in Social', 'checkbox');
+  await press('Close TikTok in Social', 'checkbox');
+
+  await press(/^Save/);
+  await press('Social', 'tab');
+
+  expect(['Reddit', 'TikTok'].map(getTileStatus)).toEqual(['Closed until 06:00', '2 filters on']);
+});

@@ -76,3 +76,36 @@ test('the hub opens the filtered website whatever was chosen', async () => {
 
   expect(getPage().urls).toEqual([HOME_URL]);
 });
+
+describe('the Plan screen', () => {
+  async function chooseOnPlanScreen(optionTitle: string) {
+    await press('Instagram');
+    await press(optionTitle, 'radio');
+  }
+
+  async function renderPlanScreen() {
+    const services = await renderApp({ scenarios });
+    await press('Settings', 'tab');
+    await press('Plan');
+    return services;
+  }
+
+  test('changes what the widget row opens', async () => {
+    const services = await renderPlanScreen();
+    await chooseOnPlanScreen('The usual app');
+
+    await tapWidgetRow(services, 'Instagram');
+
+    expect(services.launcher.getOpenedUrls()).toEqual([APP_URL]);
+  });
+
+  test('can have the question asked again', async () => {
+    const services = await renderPlanScreen();
+    await chooseOnPlanScreen('Filtered website');
+    await chooseOnPlanScreen('Ask next time');
+
+    await tapWidgetRow(services, 'Instagram');
+
+    expect(queryQuestion()).toBeOnTheScreen();
+  });
+});

@@ -38,7 +38,7 @@ export function SocialScreen(): ReactElement {
           tone="warning"
           icon={WifiOff}
           title="No connection"
-          message="These websites open once you’re back online."
+          message="These open once you’re online."
         />
       )}
       <View style={styles.grid}>
