@@ -1,7 +1,7 @@
 import Leaf from 'lucide-react-native/icons/leaf';
-import Wind from 'lucide-react-native/icons/wind';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
+import Wind from 'lucide-react-native/icons/wind';
 import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { ListCard } from '../../components/ListCard';
