@@ -7,8 +7,8 @@ import type { StoreContext } from '../types';
 import { commitChange } from './applyProtection';
 import { selectProtectionState } from './selectors';
 
-export type EditResult = typeof DONE | { status: 'limitExceeded'; violation: LimitViolation };
-export type InputRefusal = { status: 'invalid'; errors: Record<string, string> };
+type EditResult = typeof DONE | { status: 'limitExceeded'; violation: LimitViolation };
+type InputRefusal = { status: 'invalid'; errors: Record<string, string> };
 
 export function findInputRefusal(schema: Joi.ObjectSchema, values: object): InputRefusal | null {
   const errors = getFieldErrors(schema, values);

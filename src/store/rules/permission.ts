@@ -10,7 +10,7 @@ import { selectPermissionStatus } from './selectors';
 import { authRequestEnded, authRequestStarted } from './slice';
 import { applyWithRegistration } from './synchronizeProtection';
 
-export type PermissionResult = { status: ScreenTimeAuthStatus | 'busy' | 'failed' };
+type PermissionResult = { status: ScreenTimeAuthStatus | 'busy' | 'failed' };
 
 export type PickResult =
   { status: 'picked'; selection: Selection } | { status: 'cancelled' | 'needsPermission' | 'failed' };
