@@ -77,6 +77,7 @@ test('longest names', async ({ app }) => {
 
 test('failed queries', async ({ app }) => {
   await app.open({ scenarios: ['idleWeeks'] });
+  await app.getByRole('tab', 'Home').waitFor();
   await app.closeApp();
   await app.useServices(services => {
     const { openSqlDriver } = services;

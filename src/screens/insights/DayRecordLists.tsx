@@ -1,16 +1,15 @@
-import Gauge from 'lucide-react-native/icons/gauge';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { TextButton } from '../../components/TextButton';
 import { COLORS } from '../../constants/theme';
 import { useFormatTime } from '../../hooks/useFormatTime';
 import type { FocusSession } from '../../types/focus';
 import type { DayRecords } from '../../types/insights';
 import type { Breach } from '../../types/rules';
 import { formatMinutes } from '../../utils/formatTime';
+import { BreachRow } from './BreachRow';
 import { GrantRow } from './GrantRow';
 
 interface DayRecordListsProps {
@@ -27,23 +26,10 @@ function describeSession({ state, focusedMinutes, plannedMinutes }: FocusSession
   }[state];
 }
 
-function describeBreach({ limitMinutes, isDismissed }: Breach): string {
-  return `${formatMinutes(limitMinutes)} limit${isDismissed ? ', dismissed' : ''}`;
-}
-
 export function DayRecordLists({ records, onDismissBreach }: DayRecordListsProps): ReactElement {
   const formatTime = useFormatTime();
   const breachRows = records.breaches.map(breach => (
-    <ListRow
-      key={breach.limitId}
-      icon={Gauge}
-      title={breach.limitName ?? 'A deleted limit'}
-      subtitle={`${formatTime(breach.occurredAt)} · ${describeBreach(breach)}`}
-      titleColor={breach.isDismissed ? COLORS.textMuted : undefined}
-      control={
-        !breach.isDismissed && <TextButton label="Not right?" onPress={() => onDismissBreach(breach)} />
-      }
-    />
+    <BreachRow key={breach.limitId} breach={breach} onDismiss={() => onDismissBreach(breach)} />
   ));
   const sessionRows = records.sessions.map(session => (
     <ListRow
