@@ -6,7 +6,7 @@ import { formatMinutesInWords } from '../../utils/formatTime';
 import { AppText } from '../AppText';
 import { CHART_MAX_SCALE, Figure } from './Figure';
 
-export const CHART_HEIGHT = 160;
+const CHART_HEIGHT = 160;
 
 interface WeeklyChartProps {
   caption: string;
