@@ -58,5 +58,6 @@ function renderContent({ pathname, searchParams }: URL): string {
   return pathname === '/' ? `<div tab-identifier="FEwhat_to_watch">${GRID}</div>` : GRID;
 }
 
+// As on the website, a video page has no tab bar.
 export const renderYouTube: SampleSite = url =>
-  `${renderHeader('Videos')}<main>${renderContent(url)}</main>${TABS}`;
+  `${renderHeader('Videos')}<main>${renderContent(url)}</main>${url.pathname === '/watch' ? '' : TABS}`;
