@@ -28,11 +28,13 @@ export const timeBlockSchema = Joi.object({
     .min(1)
     .messages({ '*': 'Choose at least one day.' }),
   startMinute: minuteOfDaySchema,
-  endMinute: minuteOfDaySchema.custom((endMinute: number, helpers) =>
-    getBlockMinutes(helpers.state.ancestors[0].startMinute, endMinute) < MIN_BLOCK_MINUTES
-      ? helpers.message({ custom: `iOS needs a block to last at least ${MIN_BLOCK_MINUTES} minutes.` })
-      : endMinute,
-  ),
+  endMinute: minuteOfDaySchema
+    .custom((endMinute: number, helpers) =>
+      getBlockMinutes(helpers.state.ancestors[0].startMinute, endMinute) < MIN_BLOCK_MINUTES
+        ? helpers.error('block.tooShort')
+        : endMinute,
+    )
+    .messages({ 'block.tooShort': `iOS needs a block to last at least ${MIN_BLOCK_MINUTES} minutes.` }),
 });
 
 export const dailyLimitSchema = Joi.object({

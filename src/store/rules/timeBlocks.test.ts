@@ -173,18 +173,18 @@ test('keeps blocks, their text and their order across an edit and a restart', as
 });
 
 test.each([
-  ['name', { name: '   ' }],
-  ['name', { name: 'x'.repeat(31) }],
-  ['days', { days: [] }],
-  ['days', { days: [7] }],
-  ['startMinute', { startMinute: 1440 }],
-  ['endMinute', { startMinute: 1435, endMinute: 9 }],
-])('refuses an invalid %s: %j', async (field, values) => {
+  ['name', { name: '   ' }, 'Give this block a name.'],
+  ['name', { name: 'x'.repeat(31) }, 'Use 30 characters or fewer.'],
+  ['days', { days: [] }, 'Choose at least one day.'],
+  ['days', { days: [7] }, 'Choose at least one day.'],
+  ['startMinute', { startMinute: 1440 }, 'Choose a whole number from 0 to 1439.'],
+  ['endMinute', { startMinute: 1435, endMinute: 9 }, 'iOS needs a block to last at least 15 minutes.'],
+])('refuses an invalid %s: %j', async (field, values, message) => {
   const app = await startTestApp();
 
   const result = await app.dispatch(saveTimeBlock(createBlockDraft(values)));
 
-  expect(result).toEqual({ status: 'invalid', errors: { [field]: expect.any(String) } });
+  expect(result).toEqual({ status: 'invalid', errors: { [field]: message } });
   expect(selectTimeBlocks(app.state)).toEqual([]);
 });
 
