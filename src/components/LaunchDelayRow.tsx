@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LAUNCH_DELAY_SECONDS } from '../constants/pause';
 import { SPACING } from '../constants/theme';
 import { ToggleRow } from './ToggleRow';
 import { ValueSlider } from './ValueSlider';
 
-const DELAY_SECONDS = { min: 3, max: 30, initial: 10 };
+const INITIAL_DELAY_SECONDS = 10;
 
 interface LaunchDelayRowProps {
   /** 0 is no pause. */
@@ -30,7 +31,7 @@ export function LaunchDelayRow({ delaySeconds, onChange }: LaunchDelayRowProps):
         title="Pause before opening"
         subtitle={isOn ? `${shownSeconds} seconds to change your mind` : 'A moment to change your mind'}
         isOn={isOn}
-        onChange={turnsOn => onChange(turnsOn ? DELAY_SECONDS.initial : 0)}
+        onChange={turnsOn => onChange(turnsOn ? INITIAL_DELAY_SECONDS : 0)}
       />
       {isOn && (
         <View style={styles.slider}>
@@ -38,8 +39,7 @@ export function LaunchDelayRow({ delaySeconds, onChange }: LaunchDelayRowProps):
             label="Pause length"
             unit="seconds"
             value={shownSeconds}
-            min={DELAY_SECONDS.min}
-            max={DELAY_SECONDS.max}
+            {...LAUNCH_DELAY_SECONDS}
             onChange={setDraggedSeconds}
             onChangeEnd={handleChangeEnd}
           />

@@ -5,6 +5,7 @@ import { COLORS, RADII, SIZES, SPACING } from '../constants/theme';
 import { useTextStyle } from '../hooks/useTextStyle';
 import type { IconComponent } from '../types/icon';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -63,11 +64,7 @@ export function TextField({
           }}
         />
       </View>
-      {error ? (
-        <AppText variant="caption" role="alert" color={COLORS.errorText}>
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }
