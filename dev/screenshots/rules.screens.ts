@@ -16,7 +16,7 @@ const LIST_STATES = {
   locked: ['activeProtection', ...RULES, 'changeDelay'],
 };
 
-async function captureAt(app: PreviewPage, text: string | RegExp, name: string) {
+async function captureScrolledTo(app: PreviewPage, text: string | RegExp, name: string) {
   await app
     .getByText(text)
     .last()
@@ -35,7 +35,7 @@ test('the longest names on a 12-hour clock', async ({ app }) => {
   await openRules(app, ['approvedPermission', 'longRuleNames']);
   await app.useServices(({ clock }) => clock.setUses24HourClock(false));
   await app.press('All rules', 'switch');
-  await captureAt(app, 'Daily limits', 'rules-list-long-names');
+  await captureScrolledTo(app, 'Daily limits', 'rules-list-long-names');
   await app.press(/^Homework/);
   await capture(app, 'rules-block-12-hour');
   await app.press('Delete time block');
@@ -72,7 +72,7 @@ test('time block editor', async ({ app }) => {
   );
   await app.press('2 apps');
   await app.press('Not now');
-  await captureAt(app, /^iOS can block/, 'rules-block-too-many-apps');
+  await captureScrolledTo(app, /^iOS can block/, 'rules-block-too-many-apps');
 });
 
 test('new rules without permission', async ({ app }) => {
@@ -153,7 +153,7 @@ test('change delay', async ({ app }) => {
   await capture(app, 'delay-confirm');
   await app.press('Set the delay');
   await capture(app, 'delay-on');
-  await captureAt(app, /^Before iOS/, 'delay-passcode');
+  await captureScrolledTo(app, /^Tap Lock Screen Time/, 'delay-passcode');
   await app.press('No delay', 'radio');
   await capture(app, 'delay-unlock-locked');
   await app.press('Request an unlock');

@@ -63,7 +63,7 @@ export function SelectionField<Value extends Selection & Partial<BlockSelection>
   };
 
   return (
-    <Section title={title} footnote="Only apps are blocked. Their websites stay open in Safari.">
+    <Section title={title} footnote="These apps’ websites stay open in Safari.">
       <ListCard>
         <ListRow
           icon={LayoutGrid}

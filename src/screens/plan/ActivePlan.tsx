@@ -13,7 +13,7 @@ import { useContinueSetup } from '../../hooks/useContinueSetup';
 import { toastRequested } from '../../store/app/slice';
 import { manageSubscription } from '../../store/plan/thunks';
 import { selectMissingSelections, selectProtectionStatus } from '../../store/rules/selectors';
-import { OutcomeNotice } from './OutcomeNotice';
+import { OutcomeMessage } from './OutcomeMessage';
 import { PlanLinks } from './PlanLinks';
 import { useFormatDate } from './useFormatDate';
 
@@ -46,7 +46,7 @@ export function ActivePlan({ expiresAt, willRenew, isRestored }: ActivePlanProps
       header={<ScreenHeader dismissKind="close" />}
       footer={needsSetup && <Button label="Turn blocking on" onPress={continueSetup} />}
     >
-      {isRestored && <OutcomeNotice outcome="restored" />}
+      {isRestored && <OutcomeMessage outcome="restored" />}
       <PageTitle
         title="Your plan is on"
         subtitle={willRenew ? renewalText : `It ends on ${endDate} and won’t renew.`}

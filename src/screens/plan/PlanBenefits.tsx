@@ -6,8 +6,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ListCard } from '../../components/ListCard';
-import { COLORS, SPACING } from '../../constants/theme';
+import { Card } from '../../components/Card';
+import { COLORS } from '../../constants/theme';
 
 const BENEFITS = [
   { icon: ShieldCheck, label: 'Time blocks and daily limits' },
@@ -19,7 +19,7 @@ const BENEFITS = [
 
 export function PlanBenefits(): ReactElement {
   return (
-    <ListCard>
+    <Card style={styles.card}>
       {BENEFITS.map(({ icon: Icon, label }) => (
         <View key={label} style={styles.row}>
           <Icon size={20} color={COLORS.accentText} strokeWidth={1.75} />
@@ -28,11 +28,12 @@ export function PlanBenefits(): ReactElement {
           </AppText>
         </View>
       ))}
-    </ListCard>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: SPACING.gap },
+  card: { gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   label: { flex: 1 },
 });

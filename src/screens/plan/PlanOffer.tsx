@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import type { PlanOperation } from '../../store/plan/slice';
-import { OutcomeNotice, type Outcome } from './OutcomeNotice';
+import { OutcomeMessage, type Outcome } from './OutcomeMessage';
 import { PlanBenefits } from './PlanBenefits';
 import { PlanLinks } from './PlanLinks';
 import { ProductOptions, ProductOptionsSkeleton } from './ProductOptions';
@@ -38,11 +38,12 @@ export function PlanOffer({ expiredAt, operation, outcome, onBuy, onRestore }: P
 
   const footer = (
     <>
+      {outcome && <OutcomeMessage outcome={outcome} />}
       {offer.status === 'unavailable' ? (
         <Button label="Try again" onPress={reloadOffer} />
       ) : (
         <Button
-          label={operation === 'buying' ? 'Waiting for the App Store…' : buyLabel}
+          label={operation === 'buying' ? 'Subscribing…' : buyLabel}
           isBusy={operation === 'buying'}
           disabled={!product || operation !== null}
           onPress={() => product && onBuy(product.id)}
@@ -63,7 +64,6 @@ export function PlanOffer({ expiredAt, operation, outcome, onBuy, onRestore }: P
 
   return (
     <Screen header={<ScreenHeader dismissKind="close" />} footer={footer}>
-      {outcome && <OutcomeNotice outcome={outcome} />}
       {expiredAt === undefined ? (
         <PageTitle
           title={'Let your rules\nhold the line'}
@@ -72,7 +72,7 @@ export function PlanOffer({ expiredAt, operation, outcome, onBuy, onRestore }: P
       ) : (
         <PageTitle
           title="Your plan has ended"
-          subtitle={`Blocking stopped on ${formatDate(expiredAt)}. Your rules are kept, and start again with the plan.`}
+          subtitle={`It ran out on ${formatDate(expiredAt)}. Your rules are kept, and start again with the plan.`}
         />
       )}
       {offer.status === 'unavailable' && (

@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { selectIsPurchasePending, selectPlanOperation, selectPlanStatus } from '../../store/plan/selectors';
 import { buyPlan, restorePlan, type BuyResult, type RestorePlanResult } from '../../store/plan/thunks';
 import { ActivePlan } from './ActivePlan';
-import type { Outcome } from './OutcomeNotice';
+import type { Outcome } from './OutcomeMessage';
 import { PlanOffer } from './PlanOffer';
 
 const PURCHASE_OUTCOMES: Partial<Record<BuyResult['status'], Outcome>> = {

@@ -12,6 +12,7 @@ import { useGuardedCommand } from '../../hooks/useGuardedCommand';
 import { setMasterEnabled } from '../../store/rules/commands';
 import {
   selectDailyLimits,
+  selectHasActiveRule,
   selectProtectionStatus,
   selectRulesSettings,
   selectTimeBlocks,
@@ -30,6 +31,7 @@ export function RulesScreen(): ReactElement {
   const dailyLimits = useAppSelector(selectDailyLimits);
   const { masterEnabled } = useAppSelector(selectRulesSettings);
   const protection = useClockSelector(selectProtectionStatus);
+  const hasActiveRule = useClockSelector(selectHasActiveRule);
   const unlockPhase = useUnlockPhase();
   const rules = [...timeBlocks, ...dailyLimits];
   const groups = [
@@ -39,7 +41,7 @@ export function RulesScreen(): ReactElement {
 
   return (
     <TabScreen>
-      <PageTitle title="Rules" subtitle={describeRules(rules, protection)} />
+      <PageTitle title="Rules" subtitle={describeRules(rules, protection, hasActiveRule)} />
       <ProtectionBanner protection={protection} />
       {(rules.length > 0 || !masterEnabled || unlockPhase.status !== 'off') && (
         <ListCard>

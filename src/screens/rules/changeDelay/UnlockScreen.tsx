@@ -2,7 +2,6 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { CountdownLayout } from '../../../components/CountdownLayout';
 import { CountdownRing } from '../../../components/CountdownRing';
 import { EmptyState } from '../../../components/EmptyState';
@@ -26,10 +25,10 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
   const header = <ScreenHeader dismissKind="collapse" />;
 
   const renderFooter = (cancelLabel: string, closeLabel: string) => (
-    <ButtonRow>
-      <Button label={cancelLabel} variant="neutral" onPress={() => dispatch(cancelUnlock())} />
+    <>
       <Button label={closeLabel} onPress={navigation.goBack} />
-    </ButtonRow>
+      <Button label={cancelLabel} variant="neutral" onPress={() => dispatch(cancelUnlock())} />
+    </>
   );
 
   switch (phase.status) {
@@ -54,7 +53,7 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElemen
             icon={LockKeyhole}
             tone="information"
             title="This change has to wait"
-            message={`You set a delay of ${formatMinutesInWords(unlockDelayMinutes)}. Ask now, and after that you have ${UNLOCK_DURATION_MINUTES} minutes to make changes.`}
+            message={`You set a delay of ${formatMinutesInWords(unlockDelayMinutes)}. When it has passed, your rules unlock for ${UNLOCK_DURATION_MINUTES} minutes.`}
           />
         </Screen>
       );

@@ -5,7 +5,7 @@ import { SliderCard } from '../../../components/SliderCard';
 import { LIMIT_MINUTES } from '../../../constants/protection';
 import { formatMinutes, formatMinutesInWords } from '../../../utils/formatTime';
 
-const PRESETS = [15, 30, 45, 60, 120].map(value => ({ value, label: formatMinutes(value) }));
+const PRESETS = [15, 30, 60, 120].map(value => ({ value, label: formatMinutes(value) }));
 
 interface LimitMinutesFieldProps {
   minutes: number;

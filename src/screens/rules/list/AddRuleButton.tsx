@@ -46,13 +46,13 @@ export function AddRuleButton({ isPrimary }: AddRuleButtonProps): ReactElement {
           <ListRow
             icon={CalendarClock}
             title="Time block"
-            subtitle="Close apps at set hours, like bedtime"
+            subtitle="Close apps at set hours"
             onPress={() => handleAdd('TimeBlockEditor', 'What to block')}
           />
           <ListRow
             icon={Gauge}
             title="Daily limit"
-            subtitle="Allow some minutes a day, then close them"
+            subtitle="Give apps a few minutes a day"
             onPress={() => handleAdd('DailyLimitEditor', 'What to limit')}
           />
         </ListCard>

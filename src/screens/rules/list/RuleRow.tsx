@@ -16,7 +16,7 @@ import { useServices } from '../../../hooks/useServices';
 import { toastRequested } from '../../../store/app/slice';
 import { setRuleEnabled } from '../../../store/rules/commands';
 import { selectRuleStatus } from '../../../store/rules/selectors';
-import { describeRuleStatus, formatRuleSummary, type Rule } from './ruleText';
+import { describeRuleStatus, getSummaryParts, type Rule } from './ruleText';
 
 interface RuleRowProps {
   rule: Rule;
@@ -28,8 +28,8 @@ export function RuleRow({ rule }: RuleRowProps): ReactElement {
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   const status = useClockSelector((state, now, timeZone) => selectRuleStatus(state, now, timeZone, rule.id));
-  const summary = formatRuleSummary(rule, useServices().clock.uses24HourClock());
-  const statusNote = describeRuleStatus(status, useFormatTime());
+  const summaryParts = getSummaryParts(rule, useServices().clock.uses24HourClock());
+  const statusNote = describeRuleStatus(rule, status, useFormatTime());
   const badgeLabel = status.status === 'inactive' ? 'Inactive' : null;
 
   const handleOpen = () =>
@@ -48,13 +48,20 @@ export function RuleRow({ rule }: RuleRowProps): ReactElement {
     <View style={styles.row}>
       <Touchable
         label={rule.name}
-        accessibilityHint={[summary, statusNote?.text ?? badgeLabel].filter(Boolean).join('. ')}
+        accessibilityHint={[...summaryParts, statusNote?.text, badgeLabel].filter(Boolean).join('. ')}
         style={[styles.content, isLargeText && styles.stackedContent]}
         onPress={handleOpen}
       >
         <View style={styles.texts}>
           <AppText variant="row">{rule.name}</AppText>
-          <AppText variant="caption">{summary}</AppText>
+          {/* Separate texts wrap between the parts, never inside a time range. */}
+          <View style={styles.summary}>
+            {summaryParts.map((part, index) => (
+              <AppText key={part} variant="caption">
+                {index < summaryParts.length - 1 ? `${part} ·` : part}
+              </AppText>
+            ))}
+          </View>
           {statusNote && (
             <AppText variant="caption" color={statusNote.color}>
               {statusNote.text}
@@ -80,5 +87,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.gapLarge,
   },
   stackedContent: { flexDirection: 'column', alignItems: 'flex-start' },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
   texts: { flexShrink: 1, maxWidth: '100%', gap: 1 },
 });

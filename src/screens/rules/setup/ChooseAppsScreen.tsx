@@ -24,12 +24,11 @@ const TARGET_KINDS = {
 
 const FIRST_CHOICE_TITLE = {
   title: 'Choose the apps',
-  subtitle: 'Each rule starts as soon as it knows what to block.',
+  subtitle: 'Each rule starts as soon as it has them.',
 };
 const REPEATED_CHOICE_TITLE = {
   title: 'Choose your apps again',
-  subtitle:
-    'iOS forgets them when permission ends or you change iPhone. Everything else about your rules is kept.',
+  subtitle: 'iOS forgets them when permission ends or you change iPhone. Your rules are kept.',
 };
 
 export function ChooseAppsScreen(): ReactElement {

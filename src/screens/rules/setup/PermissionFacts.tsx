@@ -1,5 +1,5 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Gauge from 'lucide-react-native/icons/gauge';
 import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
@@ -20,9 +20,9 @@ export function PermissionFacts(): ReactElement {
             subtitle="Even while Quietline is closed"
           />
           <ListRow
-            icon={BellRing}
+            icon={Gauge}
             iconColor={COLORS.accentText}
-            title="Tell when a limit is near"
+            title="See how close a limit is"
             subtitle="Only for limits you’ve set"
           />
         </ListCard>

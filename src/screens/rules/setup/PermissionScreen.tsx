@@ -97,7 +97,7 @@ export function PermissionScreen({ navigation, route }: ScreenProps<'Permission'
         />
       )}
       {isDenied && (
-        <Section title="If iOS doesn’t ask again">
+        <Section title="If you aren’t asked again">
           <NumberedSteps steps={SETTINGS_STEPS} />
         </Section>
       )}
