@@ -37,7 +37,7 @@ export function Button({
   style,
   onPress,
 }: ButtonProps): ReactElement {
-  const { color, frame } = VARIANTS[variant];
+  const { color, frame } = VARIANTS[disabled ? 'neutral' : variant];
   return (
     <Touchable
       label={label}

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { COLORS } from '../constants/theme';
+import { HOUR_MS, SECOND_MS } from '../constants/time';
 import { useClockSelector } from '../hooks/useClockSelector';
 import { formatCountdown } from '../utils/formatTime';
 import { AppText } from './AppText';
@@ -28,10 +30,19 @@ export function CountdownRing({
       fraction={remainingSeconds / totalSeconds}
       color={isDimmed ? COLORS.textFaint : COLORS.accent}
     >
-      <AppText variant="hero" role="timer" color={isDimmed ? COLORS.textMuted : COLORS.text}>
+      <AppText
+        variant="hero"
+        role="timer"
+        style={remainingSeconds >= HOUR_MS / SECOND_MS && styles.timeWithHours}
+        color={isDimmed ? COLORS.textMuted : COLORS.text}
+      >
         {formatCountdown(remainingSeconds)}
       </AppText>
       {children}
     </ProgressRing>
   );
 }
+
+const styles = StyleSheet.create({
+  timeWithHours: { fontSize: 44 },
+});

@@ -39,7 +39,7 @@ export function Touchable({
       onPress={() => onPress()}
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRINGS.press))}
       onPressOut={() => scale.set(withSpring(1, SPRINGS.press))}
-      style={[style, disabled && styles.disabled, pressStyle]}
+      style={[style, disabled && !props['aria-busy'] && styles.disabled, pressStyle]}
       {...props}
     />
   );
