@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -90,9 +91,18 @@ export async function enterText(label: string | RegExp, text: string): Promise<v
   await applyChange();
 }
 
-export async function setSlider(label: string, value: number): Promise<void> {
-  const slider = await screen.findByLabelText(label);
-  fireEvent(slider, 'valueChange', value);
-  fireEvent(slider, 'slidingComplete', value);
+async function fireSliderEvent(label: string, eventName: string, value: number): Promise<void> {
+  const wrapper = await screen.findByLabelText(label);
+  fireEvent(wrapper.findByType(Slider), eventName, value);
   await applyChange();
+}
+
+/** Moves the thumb without releasing it. */
+export function dragSlider(label: string, value: number): Promise<void> {
+  return fireSliderEvent(label, 'valueChange', value);
+}
+
+export async function setSlider(label: string, value: number): Promise<void> {
+  await dragSlider(label, value);
+  await fireSliderEvent(label, 'slidingComplete', value);
 }

@@ -10,7 +10,7 @@ const ANIMATION_DURATION_MS = 350;
 
 function findUnlabeledControls(root: Element): string[] {
   return [...root.querySelectorAll('[tabindex="0"], button, input, textarea, [role="slider"]')]
-    .filter(control => control.checkVisibility())
+    .filter(control => control.checkVisibility() && !control.closest('[aria-hidden="true"]'))
     .filter(control => !control.ariaLabel || !(control.role || control.matches('input, textarea')))
     .map(control => control.outerHTML.slice(0, 200));
 }

@@ -20,6 +20,9 @@ const Stack = createNativeStackNavigator<Record<string, never>>();
 
 const THEME: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.screen } };
 
+// From iOS 26 the back swipe covers the whole screen by default, and would take drags from the sliders.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const SCREENS = Object.entries({
   ...homeScreens,
   ...launcherScreens,
@@ -36,7 +39,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }} onReady={() => setIsReady(true)}>
       <PortalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {isOnboarded ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
