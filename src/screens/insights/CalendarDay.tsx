@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
 import { COLORS, RADII, SIZES } from '../../constants/theme';
 import type { LocalDate } from '../../types/time';
 import { formatLocalDate } from '../../utils/formatTime';
@@ -24,37 +23,41 @@ interface CalendarDayProps {
   onPress(date: LocalDate): void;
 }
 
+/** Uses Pressable, not Touchable: the animated values of up to 31 Touchables would slow the tab's opening. */
 export function CalendarDay({ date, state, onPress }: CalendarDayProps): ReactElement {
   const { color, description } = STATES[state];
-  const number = (
-    <View style={[styles.circle, state === 'today' && styles.todayCircle]}>
-      <AppText color={color} maxScale={1.25} style={state === 'calm' && styles.calmNumber}>
-        {Number(date.slice(8))}
-      </AppText>
-    </View>
-  );
 
-  if (state === 'unrecorded') {
-    return (
-      <View aria-hidden style={styles.cell}>
-        {number}
-      </View>
-    );
-  }
   return (
-    <Touchable
-      label={`${formatLocalDate(date, 'EEEE d MMMM')}, ${description}`}
+    <Pressable
+      role="button"
+      aria-label={`${formatLocalDate(date, 'EEEE d MMMM')}, ${description}`}
+      disabled={state === 'unrecorded'}
       style={styles.cell}
       onPress={() => onPress(date)}
     >
-      {number}
-    </Touchable>
+      {({ pressed }) => (
+        <View
+          style={[styles.circle, state === 'today' && styles.todayCircle, pressed && styles.pressedCircle]}
+        >
+          <AppText color={color} maxScale={1.25} style={state === 'calm' && styles.calmNumber}>
+            {Number(date.slice(8))}
+          </AppText>
+        </View>
+      )}
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { flex: 1, height: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  circle: { width: CAPSULE_HEIGHT, height: CAPSULE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  todayCircle: { borderRadius: RADII.round, borderWidth: SIZES.border, borderColor: COLORS.accentText },
+  circle: {
+    width: CAPSULE_HEIGHT,
+    height: CAPSULE_HEIGHT,
+    borderRadius: RADII.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pressedCircle: { backgroundColor: COLORS.chipBorder },
+  todayCircle: { borderWidth: SIZES.border, borderColor: COLORS.accentText },
   calmNumber: { fontWeight: '600' },
 });
