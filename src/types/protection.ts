@@ -28,4 +28,6 @@ export interface ProtectionRecords {
 
 export interface ProtectionState extends ProtectionRecords {
   plan: Plan;
+  /** The cache could not be read and the store has not responded, so `plan` is only the default. */
+  isPlanUnknown: boolean;
 }

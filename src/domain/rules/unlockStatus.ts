@@ -4,8 +4,7 @@ import type { ProtectionState } from '../../types/protection';
 import type { UnlockRequest } from '../../types/rules';
 import type { BootClockReading } from '../../types/time';
 import { isPlanActive } from '../plan/plan';
-
-const MAX_CLOCK_DRIFT_MS = 5 * MINUTE_MS;
+import { isPlanEndUnconfirmed } from './isPlanEndUnconfirmed';
 
 export type UnlockStatus =
   /** No change delay is set, or the plan has ended. */
@@ -21,28 +20,14 @@ function getElapsedMs(request: UnlockRequest, now: number, bootClock: BootClockR
     : Math.max(now - request.requestedAt, bootClock.elapsedMs);
 }
 
-/** The boot clock must agree, or setting the wall clock past `expiresAt` would end the delay. */
-function hasPlanEnded(
-  { plan, rulesSettings }: ProtectionState,
-  now: number,
-  bootClock: BootClockReading,
-): boolean {
-  const anchor = rulesSettings.clockAnchor;
-  const clockShiftMs =
-    anchor?.bootClock.bootId === bootClock.bootId
-      ? now - anchor.wallTime - (bootClock.elapsedMs - anchor.bootClock.elapsedMs)
-      : 0;
-  const isShiftedPastExpiry = clockShiftMs > MAX_CLOCK_DRIFT_MS && now - clockShiftMs < (plan.expiresAt ?? 0);
-  return !isPlanActive(plan, now) && !isShiftedPastExpiry;
-}
-
 export function getUnlockStatus(
   state: ProtectionState,
   now: number,
   bootClock: BootClockReading,
 ): UnlockStatus {
   const { unlockDelayMinutes, unlockRequest: request } = state.rulesSettings;
-  if (unlockDelayMinutes === 0 || hasPlanEnded(state, now, bootClock)) {
+  const hasPlanEnded = !isPlanActive(state.plan, now) && !isPlanEndUnconfirmed(state, now, bootClock);
+  if (unlockDelayMinutes === 0 || hasPlanEnded) {
     return { status: 'off' };
   }
   if (!request) {

@@ -8,7 +8,7 @@ interface PlanState {
   plan: Plan;
   /** `isPlanActive` at the latest change, for selectors that have no clock. */
   isActive: boolean;
-  /** The cache could not be read and the store has not responded, so `plan` is only the default. */
+  /** See `ProtectionState.isPlanUnknown`. */
   isUnknown: boolean;
   operation: PlanOperation | null;
   isPurchasePending: boolean;

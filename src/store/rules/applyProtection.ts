@@ -1,4 +1,5 @@
 import { applyAuthLoss } from '../../domain/rules/authorization';
+import { isPlanEndUnconfirmed } from '../../domain/rules/isPlanEndUnconfirmed';
 import { UNAUTHORIZED_ERROR_CODE } from '../../services/ScreenTimeService';
 import { getErrorCode } from '../../utils/getErrorCode';
 import { toastRequested } from '../app/slice';
@@ -10,12 +11,21 @@ import { writeToScreenTime } from './writeToScreenTime';
 
 export const SYNC_ERROR_MESSAGE = 'Blocking couldn’t be updated just now. Quietline will keep trying.';
 
+/** Keeping the policy is safe after a real expiry too, because the monitor stops at its `enforcementEndsAt`. */
+export function keepsPreviousPolicy({ getState, services: { clock } }: StoreContext): boolean {
+  const state = selectProtectionState(getState());
+  const { masterEnabled, screenTimeAuth } = state.rulesSettings;
+  return (
+    masterEnabled &&
+    screenTimeAuth === 'approved' &&
+    isPlanEndUnconfirmed(state, clock.now(), clock.readBootClock())
+  );
+}
+
 /** Brings Screen Time in line with the store. An unauthorized error is recorded as a revoked permission. */
 export async function applyProtection(context: StoreContext, replacesWindows = false): Promise<void> {
   const { getState, services } = context;
-  const { masterEnabled, screenTimeAuth } = getState().rules.rulesSettings;
-  // An unreadable plan cache must not remove a subscriber's shields.
-  if (getState().plan.isUnknown && masterEnabled && screenTimeAuth === 'approved') {
+  if (keepsPreviousPolicy(context)) {
     return;
   }
   const writeState = () =>

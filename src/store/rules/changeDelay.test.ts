@@ -1,5 +1,6 @@
 import {
   activeProtection,
+  approvedPermission,
   changeDelay,
   eveningBlock,
   focusApps,
@@ -111,6 +112,28 @@ test('allows choosing voided apps again while locked', async () => {
   expect(statuses).toEqual(['done', 'done', 'done', 'done']);
 });
 
+const VOID_RULES = [...LOCKED_RULES, revokedPermission, approvedPermission];
+const BLOCK_WITH_APPS = createBlockDraft({ blockedPlatforms: ['instagram', 'tiktok'] });
+const LIMIT_WITH_APPS = createLimitDraft({ blockedPlatforms: ['youtube'] });
+
+test.each<NamedCommand>([
+  ['block', saveTimeBlock(BLOCK_WITH_APPS)],
+  ['limit', saveDailyLimit(LIMIT_WITH_APPS)],
+])('allows saving a %s while locked when only its voided apps change', async (_name, command) => {
+  const app = await startTestApp(VOID_RULES);
+
+  expect(await app.dispatch(command)).toEqual({ status: 'done' });
+});
+
+test.each<NamedCommand>([
+  ['block', saveTimeBlock({ ...BLOCK_WITH_APPS, days: [0] })],
+  ['limit', saveDailyLimit({ ...LIMIT_WITH_APPS, minutes: 720 })],
+])('refuses another edit of a %s that is saved with its voided apps', async (_name, command) => {
+  const app = await startTestApp(VOID_RULES);
+
+  expect(await app.dispatch(command)).toEqual({ status: 'locked' });
+});
+
 test.each([
   [59, 'locked'],
   [60, 'done'],
@@ -175,6 +198,28 @@ test("moving the clock past the plan's end does not end the delay", async () => 
   await app.restart();
 
   app.services.clock.setTime(parseTime('12-01 12:00'));
+  await app.restart();
+
+  expect(await app.dispatch(setMasterEnabled(false))).toEqual({ status: 'locked' });
+});
+
+test("opening the app with the clock past the plan's end leaves the rules in force once it is back", async () => {
+  const app = await startTestApp([activeProtection, eveningBlock, changeDelay]);
+  app.services.clock.setTime(parseTime('12-01 12:00'));
+  await app.open();
+  await app.close();
+
+  app.services.clock.setTime(parseTime('12:05'));
+  app.advanceTo('01-21 23:00');
+
+  expect(app.isShielded('Instagram')).toBe(true);
+});
+
+test('an unreadable plan cache does not end the delay', async () => {
+  const app = await startTestApp(LOCKED_RULES);
+  await app.services.secureStorage.setItem('plan', '{"act');
+  app.services.plan.setState('failing');
+
   await app.restart();
 
   expect(await app.dispatch(setMasterEnabled(false))).toEqual({ status: 'locked' });

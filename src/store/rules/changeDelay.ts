@@ -35,7 +35,7 @@ export const setUnlockDelay = defineGuardedCommand(
       return { status: 'needsPlan' };
     }
     if (unlockDelayMinutes !== selectRulesSettings(context.getState()).unlockDelayMinutes) {
-      const clockAnchor = readClockAnchor(context.services.clock);
+      const clockAnchor = unlockDelayMinutes > 0 ? readClockAnchor(context.services.clock) : null;
       await saveRecords(context, state =>
         applySettings(state, { unlockDelayMinutes, unlockRequest: null, clockAnchor }),
       );

@@ -11,6 +11,7 @@ import {
 } from '../../domain/rules/editRecords';
 import { dailyLimitSchema, timeBlockSchema } from '../../domain/rules/schemas';
 import { isSelectionMissing } from '../../domain/rules/selections';
+import type { ProtectionRecords } from '../../types/protection';
 import type { DailyLimitDraft, SelectionTarget, TimeBlockDraft } from '../../types/rules';
 import type { Selection } from '../../types/screenTime';
 import { getLocalDate } from '../../utils/localTime';
@@ -32,7 +33,22 @@ export const setMasterEnabled = defineGuardedCommand(
   { isExempt: (_state, masterEnabled) => masterEnabled },
 );
 
-// Saving a rule unchanged is exempt, so that a double tap on a new rule does not ask for an unlock.
+/**
+ * Whether a save changes nothing, as in the second tap of a double tap on a new rule, or only chooses the apps
+ * that `target` is missing.
+ */
+function isSaveExempt(
+  records: ProtectionRecords,
+  savedRecords: ProtectionRecords,
+  target: SelectionTarget,
+  selection: Selection,
+): boolean {
+  return (
+    isEqual(savedRecords, records) ||
+    (isSelectionMissing(records, target) && isEqual(savedRecords, applySelection(records, target, selection)))
+  );
+}
+
 export const saveTimeBlock = defineGuardedCommand(
   'saveTimeBlock',
   async (context, draft: TimeBlockDraft) =>
@@ -40,7 +56,8 @@ export const saveTimeBlock = defineGuardedCommand(
     commitEdit(context, records => applyTimeBlock(records, draft)),
   {
     isExempt: (state, draft) =>
-      !findRule(state.timeBlocks, draft.id) || isEqual(applyTimeBlock(state, draft), state),
+      !findRule(state.timeBlocks, draft.id) ||
+      isSaveExempt(state, applyTimeBlock(state, draft), { kind: 'timeBlock', id: draft.id }, draft.selection),
   },
 );
 
@@ -51,7 +68,13 @@ export const saveDailyLimit = defineGuardedCommand(
     commitEdit(context, records => applyDailyLimit(records, draft)),
   {
     isExempt: (state, draft) =>
-      !findRule(state.dailyLimits, draft.id) || isEqual(applyDailyLimit(state, draft), state),
+      !findRule(state.dailyLimits, draft.id) ||
+      isSaveExempt(
+        state,
+        applyDailyLimit(state, draft),
+        { kind: 'dailyLimit', id: draft.id },
+        draft.selection,
+      ),
   },
 );
 

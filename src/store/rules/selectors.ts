@@ -29,8 +29,18 @@ export const selectProtectionState = createSelector(
     (state: RootState) => state.focus,
     (state: RootState) => state.borrow,
     (state: RootState) => state.plan.plan,
+    (state: RootState) => state.plan.isUnknown,
   ],
-  (rulesSettings, timeBlocks, dailyLimits, reachedThresholds, focus, borrow, plan): ProtectionState => ({
+  (
+    rulesSettings,
+    timeBlocks,
+    dailyLimits,
+    reachedThresholds,
+    focus,
+    borrow,
+    plan,
+    isPlanUnknown,
+  ): ProtectionState => ({
     rulesSettings,
     timeBlocks,
     dailyLimits,
@@ -38,6 +48,7 @@ export const selectProtectionState = createSelector(
     ...focus,
     ...borrow,
     plan,
+    isPlanUnknown,
   }),
 );
 

@@ -6,7 +6,7 @@ import { applySettings } from '../../domain/rules/editRecords';
 import { getBreaches, getRecentThresholds } from '../../domain/rules/monitorEvents';
 import { defineCommand, DONE } from '../defineCommand';
 import type { StoreContext } from '../types';
-import { applyProtection, runSyncSteps } from './applyProtection';
+import { applyProtection, keepsPreviousPolicy, runSyncSteps } from './applyProtection';
 import { renewClockAnchor } from './changeDelay';
 import { saveRecords } from './saveRecords';
 import { selectDailyLimits, selectRulesSettings } from './selectors';
@@ -68,7 +68,8 @@ async function importMonitorEvents(context: StoreContext): Promise<void> {
 export async function applyWithRegistration(context: StoreContext): Promise<void> {
   const timeZone = context.services.clock.getTimeZone();
   const { registeredTimeZone, screenTimeAuth } = selectRulesSettings(context.getState());
-  const needsRegistration = screenTimeAuth === 'approved' && registeredTimeZone !== timeZone;
+  const needsRegistration =
+    screenTimeAuth === 'approved' && registeredTimeZone !== timeZone && !keepsPreviousPolicy(context);
   await applyProtection(context, needsRegistration);
   if (needsRegistration) {
     await saveRecords(context, state => applySettings(state, { registeredTimeZone: timeZone }));
