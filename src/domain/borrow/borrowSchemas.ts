@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { LAUNCH_DELAY_SECONDS } from '../../constants/pause';
 import { BORROW_COOLDOWN_MINUTES, BORROW_DAILY_COUNT, BORROW_MINUTES } from '../../constants/protection';
 import { createRangeSchema } from '../rules/schemas';
 
@@ -7,5 +8,5 @@ export const borrowRequestSchema = Joi.object({ minutes: createRangeSchema(BORRO
 export const borrowSettingsSchema = borrowRequestSchema.keys({
   dailyCount: createRangeSchema(BORROW_DAILY_COUNT),
   cooldownMinutes: createRangeSchema(BORROW_COOLDOWN_MINUTES),
-  launchDelaySeconds: createRangeSchema({ min: 3, max: 30 }).allow(0),
+  launchDelaySeconds: createRangeSchema(LAUNCH_DELAY_SECONDS).allow(0),
 });

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../../constants/time';
 import type { PolicyBlock } from '../../types/screenTime';
 import type { LocalDate, LocalDateTime } from '../../types/time';
 import { addLocalDays, getInstantAt, getLocalDateTime, getWeekday } from '../../utils/localTime';
@@ -8,8 +9,6 @@ interface BlockOccurrence {
   startsAt: number;
   endsAt: number;
 }
-
-const DAYS_PER_WEEK = 7;
 
 /** An end at or before the start belongs to the next day, so equal minutes mean 24 hours. */
 function endsOnNextDay({ startMinute, endMinute }: BlockWindow): boolean {

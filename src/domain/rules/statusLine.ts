@@ -10,14 +10,14 @@ import { blockNeedsApps, limitNeedsApps } from './selections';
 export type StatusLine =
   /** The latest change has not reached Screen Time yet, and is being retried. */
   | { status: 'syncFailing' }
-  | { status: 'focusRunning'; label: string | null; endsAt: number; isBlocking: boolean }
-  | { status: 'focusPaused'; label: string | null }
-  | { status: 'borrowing'; appToken: string; endsAt: number }
+  | { status: 'focusRunning' | 'borrowing'; endsAt: number }
+  | { status: 'focusPaused' }
   | { status: 'noRules' }
   | Extract<ProtectionStatus, { status: 'inactive' }>
   | { status: 'needsApps' }
   /** `endsAt` is null when blocks cover the whole week. */
-  | { status: 'blockActive' | 'limitReached'; name: string; endsAt: number | null }
+  | { status: 'blockActive'; name: string; endsAt: number | null }
+  | { status: 'limitReached'; name: string }
   | { status: 'nextBlock'; name: string; startsAt: number }
   | { status: 'limitsCounting'; limitCount: number }
   | { status: 'allRulesOff' };
@@ -26,13 +26,12 @@ function getTimerLine(state: ProtectionState, now: number): StatusLine | null {
   const focus = getFocusStatus(state, now);
   const grant = getActiveGrant(state.recentGrants, now);
   if (focus.status === 'running') {
-    const { label, endsAt } = focus.session;
-    return { status: 'focusRunning', label, endsAt, isBlocking: focus.isBlocking };
+    return { status: 'focusRunning', endsAt: focus.session.endsAt };
   }
   if (focus.status === 'paused') {
-    return { status: 'focusPaused', label: focus.session.label };
+    return { status: 'focusPaused' };
   }
-  return grant && { status: 'borrowing', appToken: grant.appToken, endsAt: grant.endsAt };
+  return grant && { status: 'borrowing', endsAt: grant.endsAt };
 }
 
 function getRulesLine(state: ProtectionState, now: number, timeZone: string): StatusLine {
@@ -51,7 +50,7 @@ function getRulesLine(state: ProtectionState, now: number, timeZone: string): St
   }
   const limit = findRestriction(state, now, timeZone, ({ source }) => source === 'dailyLimit');
   if (limit) {
-    return { status: 'limitReached', name: limit.name, endsAt: limit.endsAt };
+    return { status: 'limitReached', name: limit.name };
   }
   const [nextBlock] = blocks
     .flatMap(candidate => {
