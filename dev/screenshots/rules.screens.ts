@@ -164,3 +164,38 @@ test('change delay', async ({ app }) => {
   await app.getByRole('button', 'Lock now').waitFor();
   await capture(app, 'delay-unlock-usable');
 });
+
+test('master switch off, and a change that is not applied', async ({ app }) => {
+  await openRules(app, ['activeProtection', ...RULES]);
+  await app.press('All rules', 'switch');
+  await capture(app, 'rules-list-off');
+  await app.useServices(({ screenTime }) => {
+    screenTime.savePolicy = () => Promise.reject(new Error('policy.json is not writable'));
+  });
+  await app.press('All rules', 'switch');
+  await app.getByText(/^Blocking couldn’t be updated/).waitFor();
+  await app.getByText(/^Blocking couldn’t be updated/).waitFor({ state: 'hidden' });
+  await capture(app, 'rules-list-not-applied');
+});
+
+test('a new phone', async ({ app }) => {
+  await openRules(app, ['activeProtection', ...RULES]);
+  await app.closeApp();
+  await app.useServices(({ screenTime }) => screenTime.restoreToNewPhone());
+  await app.openApp();
+  await app.press('Rules', 'tab');
+  await capture(app, 'rules-list-new-phone');
+  await app.press('Allow Screen Time');
+  await capture(app, 'setup-permission-new-phone');
+});
+
+test('setup with a step left', async ({ app }) => {
+  await openRules(app, ['eveningBlock']);
+  await app.press('All rules', 'switch');
+  await app.press('Screen Time');
+  await app.press('Continue');
+  await capture(app, 'setup-result-needs-plan');
+  await app.press('See the plan');
+  await app.press(/^Subscribe for/);
+  await capture(app, 'setup-result-master-off');
+});
