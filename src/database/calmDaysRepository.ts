@@ -43,19 +43,26 @@ export async function listLatestNonCalmDates(sql: SqlExecutor, today: LocalDate)
   return rows.map(row => row.date);
 }
 
-/** The longest gap between non-calm dates, with the day before the first row and `today` as bounds. */
-export async function readBestStreak(sql: SqlExecutor, today: LocalDate): Promise<number> {
-  const [row] = await sql.queryRows<{ dayCount: number | null }>(
-    `WITH bounds (day) AS (
-       SELECT julianday(min(local_date)) - 1 FROM calm_days
-       UNION ALL SELECT julianday(local_date) FROM calm_days WHERE calm = 0 AND local_date < ?1
-       UNION ALL SELECT julianday(?1)
-     )
-     SELECT max(gap) AS dayCount FROM (SELECT day - lag(day) OVER (ORDER BY day) - 1 AS gap
-       FROM bounds WHERE day <= julianday(?1))`,
+/** The longest streak that a non-calm date up to `today` has ended. */
+export async function readLongestEndedStreak(sql: SqlExecutor, today: LocalDate): Promise<number> {
+  // The unary plus keeps SQLite on calm_days_by_streak, where the first match is the result.
+  const [row] = await sql.queryRows<{ dayCount: number }>(
+    'SELECT preceding_streak AS dayCount FROM calm_days WHERE calm = 0 AND +local_date <= ? ORDER BY 1 DESC LIMIT 1',
     [today],
   );
-  return Math.max(0, row?.dayCount ?? 0);
+  return row?.dayCount ?? 0;
+}
+
+/** Stores, on each non-calm row from `firstDate` on, the number of calm days directly before it. */
+export function updatePrecedingStreaks(sql: SqlExecutor, firstDate: LocalDate): Promise<void> {
+  return sql.execute(
+    `UPDATE calm_days AS day SET preceding_streak = julianday(local_date) - coalesce(
+       julianday((SELECT max(local_date) FROM calm_days WHERE calm = 0 AND local_date < day.local_date)) + 1,
+       julianday((SELECT min(local_date) FROM calm_days))
+     )
+     WHERE calm = 0 AND local_date >= ?`,
+    [firstDate],
+  );
 }
 
 /** Sets `hadActiveRules`. A date without a row gets one, marked stale. */

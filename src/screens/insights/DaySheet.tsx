@@ -52,7 +52,7 @@ function DayContent({ details, isToday, onDismissBreach }: DayContentProps): Rea
 export function DaySheet({ date, today, onClose }: DaySheetProps): ReactElement {
   const dispatchGuarded = useGuardedCommand();
   const [breach, setBreach] = useState<Breach | null>(null);
-  const { data, hasFailed, retry } = useInsightsQuery(queryDay, date ?? today);
+  const { data, hasFailed, retry } = useInsightsQuery(queryDay, date);
   // The sheet opens once its date has loaded, so that its height does not jump.
   const details = data?.date === date ? data : null;
   const shieldNote = date === today ? ', and its apps open again for the rest of today' : '';

@@ -12,15 +12,13 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useToday } from '../../hooks/useToday';
-import { queryBestStreak } from '../../store/insights/queries';
 import { refreshCalmDays } from '../../store/insights/refreshCalmDays';
-import { selectFirstDate, selectIsCheckInOffered } from '../../store/insights/selectors';
+import { selectBestStreak, selectFirstDate, selectIsCheckInOffered } from '../../store/insights/selectors';
 import type { LocalDate } from '../../types/time';
 import { formatCount } from '../../utils/formatCount';
 import { CalendarCard } from './CalendarCard';
 import { CheckInSection } from './CheckInSection';
 import { DaySheet } from './DaySheet';
-import { useInsightsQuery } from './useInsightsQuery';
 import { useReviewPrompt } from './useReviewPrompt';
 import { WeekSection } from './WeekSection';
 
@@ -30,7 +28,7 @@ export function InsightsScreen(): ReactElement {
   const today = useToday();
   const firstDate = useClockSelector(selectFirstDate);
   const isCheckInOffered = useClockSelector(selectIsCheckInOffered);
-  const { data: bestStreak } = useInsightsQuery(queryBestStreak, today);
+  const bestStreak = useClockSelector(selectBestStreak);
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   const hasRefreshFailed = useAppSelector(state => state.insights.hasRefreshFailed);
   const lacksToday = useAppSelector(state => (state.insights.recordedRange?.lastDate ?? '') < today);

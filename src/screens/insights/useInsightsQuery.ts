@@ -11,10 +11,10 @@ interface QueryState<Result> {
   retry(): void;
 }
 
-/** Reads history from SQLite, and again whenever `argument` or the history changes. */
+/** Reads history from SQLite, and again whenever `argument` or the history changes. Null reads nothing. */
 export function useInsightsQuery<Argument extends string | number, Result>(
   query: Query<Argument, Result>,
-  argument: Argument,
+  argument: Argument | null,
 ): QueryState<Result> {
   const dispatch = useAppDispatch();
   const { eventLog } = useServices();
@@ -24,6 +24,9 @@ export function useInsightsQuery<Argument extends string | number, Result>(
 
   // Transactions run in order, so an older result never arrives after a newer one.
   useEffect(() => {
+    if (argument === null) {
+      return;
+    }
     dispatch(query(argument)).then(
       data => setOutcome({ data, hasFailed: false }),
       error => {

@@ -1,4 +1,4 @@
-import { listCalmDays, readBestStreak } from '../../database/calmDaysRepository';
+import { listCalmDays } from '../../database/calmDaysRepository';
 import { listCheckIns, readCheckIn } from '../../database/checkInsRepository';
 import { readDayRecords } from '../../database/dayRecords';
 import { countPauses, type PauseCounts } from '../../database/pauseOutcomesRepository';
@@ -48,6 +48,5 @@ export const queryDay = defineQuery(async (sql, date: LocalDate): Promise<DayDet
   return { date, records: await readDayRecords(sql, range), hadActiveRules: day?.hadActiveRules ?? false };
 });
 
-export const queryBestStreak = defineQuery(readBestStreak);
 export const queryCheckIn = defineQuery(readCheckIn);
 export const queryCheckIns = defineQuery(listCheckIns);

@@ -1,4 +1,8 @@
-import { listLatestNonCalmDates, readRecordedRange } from '../../database/calmDaysRepository';
+import {
+  listLatestNonCalmDates,
+  readLongestEndedStreak,
+  readRecordedRange,
+} from '../../database/calmDaysRepository';
 import { readCheckIn } from '../../database/checkInsRepository';
 import type { SqlExecutor } from '../../database/SqlDriver';
 import { getWeekStart } from '../../domain/insights/calendar';
@@ -11,6 +15,7 @@ export async function readSummary(sql: SqlExecutor, clock: Clock): Promise<Insig
   return {
     recordedRange: await readRecordedRange(sql),
     latestNonCalmDates: await listLatestNonCalmDates(sql, today),
+    longestEndedStreak: await readLongestEndedStreak(sql, today),
     checkedInWeekStart: (await readCheckIn(sql, getWeekStart(today)))?.weekStart ?? null,
   };
 }

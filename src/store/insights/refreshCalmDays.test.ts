@@ -12,10 +12,10 @@ import { DAY_MS, MINUTE_MS } from '../../constants/time';
 import { startBorrow } from '../borrow/commands';
 import { endFocus, startFocus } from '../focus/commands';
 import { refreshPlan } from '../plan/thunks';
-import { setMasterEnabled } from '../rules/commands';
+import { dismissBreach, setMasterEnabled } from '../rules/commands';
 import { startApp, type RunningApp } from '../startApp';
-import { queryBestStreak, queryDay, queryWeek } from './queries';
-import { selectCurrentStreak } from './selectors';
+import { queryDay, queryWeek } from './queries';
+import { selectBestStreak, selectCurrentStreak } from './selectors';
 
 let services: FakeServices;
 let app: RunningApp;
@@ -68,8 +68,8 @@ function readColumn(column: string) {
   return rows.map(row => row.value);
 }
 
-const getStreak = () =>
-  selectCurrentStreak(app.store.getState(), services.clock.now(), services.clock.getTimeZone());
+const getStreak = (selectStreak = selectCurrentStreak) =>
+  selectStreak(app.store.getState(), services.clock.now(), services.clock.getTimeZone());
 
 afterEach(() => app.stop());
 
@@ -94,7 +94,7 @@ describe('with the app closed', () => {
 
     expect(readColumn('calm')).toEqual([1, 1, 1, 0, 1, 1]);
     expect(getStreak()).toBe(1);
-    expect(await app.store.dispatch(queryBestStreak('2027-01-25'))).toBe(3);
+    expect(getStreak(selectBestStreak)).toBe(3);
   });
 
   test('rules count as active until the plan ends', async () => {
@@ -157,6 +157,22 @@ describe('the formula', () => {
   });
 });
 
+test('dismissing an old breach joins the ended streaks around it', async () => {
+  await setUpApp('2027-01-01T12:00Z', [activeProtection, videoLimit]);
+  for (const dayCount of [2, 10]) {
+    await relaunchAfterDays(dayCount);
+    services.screenTime.emitThreshold('video');
+    await flushTasks();
+  }
+  await relaunchAfterDays(1);
+  expect(getStreak(selectBestStreak)).toBe(9);
+
+  await app.store.dispatch(dismissBreach({ limitId: 'video', localDate: '2027-01-03' }));
+  await flushTasks();
+
+  expect(getStreak(selectBestStreak)).toBe(12);
+});
+
 describe('dates', () => {
   test('a session across midnight counts on the date of its start', async () => {
     await setUpApp('2027-01-20T23:45Z');
@@ -215,7 +231,7 @@ describe('after the clock moves', () => {
     await relaunchAt('2027-01-22T12:00Z');
 
     expect(getStreak()).toBe(2);
-    expect(await app.store.dispatch(queryBestStreak('2027-01-22'))).toBe(2);
+    expect(getStreak(selectBestStreak)).toBe(2);
   });
 
   test('dates that it jumped ahead to are recorded again when they really pass', async () => {

@@ -4,6 +4,7 @@ import {
   readFirstStaleDate,
   readRecordedRange,
   updateDayTotals,
+  updatePrecedingStreaks,
   upsertRuleActivity,
 } from '../../database/calmDaysRepository';
 import { readDayRecords } from '../../database/dayRecords';
@@ -61,7 +62,8 @@ async function recordDates(sql: SqlExecutor, clock: Clock, input: RefreshInput):
 
 /** Works in batches of seven dates, which bounds the records in memory after a long absence. */
 async function recomputeStaleDays(sql: SqlExecutor): Promise<void> {
-  for (let staleDate = await readFirstStaleDate(sql); staleDate; staleDate = await readFirstStaleDate(sql)) {
+  const firstStaleDate = await readFirstStaleDate(sql);
+  for (let staleDate = firstStaleDate; staleDate; staleDate = await readFirstStaleDate(sql)) {
     const range = getWeekRange(staleDate);
     const records = await readDayRecords(sql, range);
     const days = listDates(range).map(date => {
@@ -69,6 +71,9 @@ async function recomputeStaleDays(sql: SqlExecutor): Promise<void> {
       return { ...totals, date, calm: getCalmVerdict(totals).calm };
     });
     await updateDayTotals(sql, days);
+  }
+  if (firstStaleDate) {
+    await updatePrecedingStreaks(sql, firstStaleDate);
   }
 }
 

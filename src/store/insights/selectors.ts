@@ -16,6 +16,10 @@ export function selectCurrentStreak(state: RootState, now: number, timeZone: str
   return getCurrentStreak(firstDate, state.insights.latestNonCalmDates, getLocalDate(now, timeZone));
 }
 
+export function selectBestStreak(state: RootState, now: number, timeZone: string): number {
+  return Math.max(state.insights.longestEndedStreak, selectCurrentStreak(state, now, timeZone));
+}
+
 /** True from each Monday after onboarding until that week's check-in is saved. */
 export function selectIsCheckInOffered(state: RootState, now: number, timeZone: string): boolean {
   const weekStart = getWeekStart(getLocalDate(now, timeZone));

@@ -3,12 +3,13 @@ import type { DateRange } from '../../domain/insights/calendar';
 import type { LocalDate } from '../../types/time';
 import { pauseOutcomeRecorded } from '../app/recordPauseOutcome';
 
-/** What Home needs. Its size does not depend on the length of the history. */
+/** What the streaks and the check-in offer need. Its size does not depend on the length of the history. */
 export interface InsightsSummary {
   /** Null until the first calm-day row is stored. */
   recordedRange: DateRange | null;
   /** Newest first. */
   latestNonCalmDates: LocalDate[];
+  longestEndedStreak: number;
   /** The current week's Monday, if that week has a check-in. */
   checkedInWeekStart: LocalDate | null;
 }
@@ -22,6 +23,7 @@ interface InsightsState extends InsightsSummary {
 const initialState: InsightsState = {
   recordedRange: null,
   latestNonCalmDates: [],
+  longestEndedStreak: 0,
   checkedInWeekStart: null,
   revision: 0,
   hasRefreshFailed: false,

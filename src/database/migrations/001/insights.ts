@@ -22,10 +22,12 @@ export const INSIGHTS_TABLES = `
     completed_focus_count INTEGER NOT NULL DEFAULT 0,
     borrow_count INTEGER NOT NULL DEFAULT 0,
     limit_breaches INTEGER NOT NULL DEFAULT 0,
+    preceding_streak INTEGER NOT NULL DEFAULT 0,
     had_active_rules INTEGER NOT NULL,
     is_stale INTEGER NOT NULL DEFAULT 1
   ) STRICT;
   CREATE INDEX calm_days_non_calm ON calm_days (local_date) WHERE calm = 0;
+  CREATE INDEX calm_days_by_streak ON calm_days (preceding_streak) WHERE calm = 0;
   CREATE INDEX calm_days_stale ON calm_days (local_date) WHERE is_stale = 1;
   ${['focus_sessions', 'borrow_grants', 'breaches'].map(buildStaleTriggers).join('')}
 
