@@ -1,4 +1,4 @@
-const { setImmediate: setRealImmediate } = jest.requireActual<typeof import('node:timers')>('node:timers');
+const { setImmediate: setRealImmediate } = jest.requireActual('node:timers');
 
 /** Resolves once every pending promise chain has run. Fake timers do not advance. */
 export function flushTasks(): Promise<void> {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 interface CountdownLayoutProps {
@@ -11,6 +12,7 @@ interface CountdownLayoutProps {
 }
 
 export function CountdownLayout({ title, subtitle, children }: CountdownLayoutProps): ReactElement {
+  useAnnouncement(title);
   return (
     <View style={styles.content}>
       <View style={styles.texts}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { COLORS } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 interface FieldErrorProps {
@@ -7,6 +8,7 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  useAnnouncement(message);
   return message ? (
     <AppText variant="caption" role="alert" color={COLORS.errorText}>
       {message}

@@ -1,14 +1,20 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { Keyboard, ScrollView, TextInput, type ScrollViewProps, type View } from 'react-native';
 
 /** Leaves room under the field for its error message. */
 const FIELD_BOTTOM_MARGIN = 40;
 
+interface FormScrollViewProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
 /** A scroll view that brings its focused field into view once the keyboard has made it shorter. */
-export function FormScrollView(props: ScrollViewProps): ReactElement {
+export function FormScrollView({ ref, ...props }: FormScrollViewProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const contentView = useRef<View>(null!);
   const viewport = useRef({ offset: 0, height: 0 });
+
+  useImperativeHandle(ref, () => scrollView.current!, []);
 
   useEffect(() => {
     const revealField = (_x: number, y: number, _width: number, height: number) => {

@@ -16,8 +16,9 @@ interface ScreenProps {
 /** The frame of every screen outside the tabs. */
 export function Screen({ header, footer, scrolls = true, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const footerInset = footer ? insets.bottom : 0;
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: footer ? insets.bottom : 0 }]}>
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: footerInset }]}>
       {/* The view measures itself relative to the padded parent, which starts at the top of the window. */}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {header}
@@ -26,7 +27,7 @@ export function Screen({ header, footer, scrolls = true, children }: ScreenProps
             keyboardDismissMode="on-drag"
             contentContainerStyle={[
               styles.content,
-              { paddingBottom: SPACING.section + (footer ? 0 : insets.bottom) },
+              { paddingBottom: SPACING.section + insets.bottom - footerInset },
             ]}
           >
             {children}

@@ -81,7 +81,7 @@ export function SheetFrame({
           </GestureDetector>
           <FormScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom: footer ? 0 : bottomPadding }]}
+            contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }]}
           >
             {message ? (
               <AppText align="center" style={styles.message}>

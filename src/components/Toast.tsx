@@ -1,8 +1,9 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useEffectEvent, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SIZES, SPACING } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
 
@@ -21,8 +22,8 @@ export function Toast({ message, action, onTimeout }: ToastProps): ReactElement 
   const portalKey = useId();
   const handleTimeout = useEffectEvent(onTimeout);
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timeout = setTimeout(() => handleTimeout(), DISPLAY_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [message]);

@@ -18,3 +18,7 @@ test('rejects required text that holds only spaces', () => {
 test('accepts blank text when it is optional', () => {
   expect(createTextSchema({ maxLength: 2 }).validate(' ')).toEqual({ value: '' });
 });
+
+test('replaces NUL and unpaired surrogates, and keeps whole emoji', () => {
+  expect(createTextSchema({ maxLength: 9 }).validate('a\0\ud83d😀').value).toBe('a\uFFFD\uFFFD😀');
+});

@@ -1,6 +1,9 @@
 import Joi from 'joi';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
+/** SQLite ends text at NUL, and Swift's JSON decoder rejects a file with an unpaired surrogate. */
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/gu;
+
 interface TextRules {
   maxLength: number;
   /** The error for blank text. Without it, blank text is valid. */
@@ -10,6 +13,7 @@ interface TextRules {
 /** Trimmed text whose length is counted in graphemes, so that an emoji is one character. */
 export function createTextSchema({ maxLength, requiredMessage }: TextRules): Joi.StringSchema {
   const schema = Joi.string()
+    .replace(UNSTORABLE_CHARACTER_PATTERN, '\uFFFD')
     .trim()
     .custom((text: string, helpers) =>
       countGraphemes(text) > maxLength

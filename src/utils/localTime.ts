@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY } from '../constants/time';
 import type { LocalDate, LocalDateTime } from '../types/time';
 
@@ -24,10 +25,17 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
  * The wall-clock minute of `instant`, expressed as the UTC instant with the same fields.
  * @date-fns/tz needs `timeZoneName: 'longOffset'`, which Hermes lacks.
  */
-function getWallClockMs(instant: number, timeZone: string): number {
+function readWallClockMs(instant: number, timeZone: string): number {
   const fields = getFormatter(timeZone).format(instant).match(/\d+/g) ?? [];
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields.map(Number);
   return Date.UTC(year, month - 1, day, hour, minute);
+}
+
+// On Hermes each format is a call into Foundation, and timers ask about the same few minutes every second.
+const readCachedWallClockMs = lruMemoize(readWallClockMs, { maxSize: 32 });
+
+function getWallClockMs(instant: number, timeZone: string): number {
+  return readCachedWallClockMs(Math.floor(instant / MINUTE_MS) * MINUTE_MS, timeZone);
 }
 
 function formatUtcDate(utcMs: number): LocalDate {
