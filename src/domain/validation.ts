@@ -1,8 +1,6 @@
 import Joi from 'joi';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-
-/** SQLite ends text at NUL, and Swift's JSON decoder rejects a file with an unpaired surrogate. */
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/gu;
+import { toStorableText } from '../utils/toStorableText';
 
 interface TextRules {
   maxLength: number;
@@ -13,8 +11,8 @@ interface TextRules {
 /** Trimmed text whose length is counted in graphemes, so that an emoji is one character. */
 export function createTextSchema({ maxLength, requiredMessage }: TextRules): Joi.StringSchema {
   const schema = Joi.string()
-    .replace(UNSTORABLE_CHARACTER_PATTERN, '\uFFFD')
     .trim()
+    .custom(toStorableText)
     .custom((text: string, helpers) =>
       countGraphemes(text) > maxLength
         ? helpers.message({ custom: `Use ${maxLength} characters or fewer.` })
