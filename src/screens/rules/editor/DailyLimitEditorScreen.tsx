@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { SelectionField } from '../../../components/rules/SelectionField';
-import { BlockedPlatformsField } from '../../../components/social/BlockedPlatformsField';
 import { TextField } from '../../../components/TextField';
 import { EMPTY_SELECTION } from '../../../constants/protection';
 import { applyDailyLimit, findRule } from '../../../domain/rules/editRecords';
@@ -14,6 +12,7 @@ import type { DailyLimitDraft } from '../../../types/rules';
 import { LimitMinutesField } from './LimitMinutesField';
 import { ReachedLimitNotice } from './ReachedLimitNotice';
 import { RuleEditorFrame } from './RuleEditorFrame';
+import { RuleScopeFields } from './RuleScopeFields';
 import { useRuleForm } from './useRuleForm';
 
 const NEW_LIMIT: Omit<DailyLimitDraft, 'id' | 'selection'> = { name: '', minutes: 30, blockedPlatforms: [] };
@@ -48,17 +47,7 @@ export function DailyLimitEditorScreen({ route }: ScreenProps<'DailyLimitEditor'
         onChangeText={name => updateDraft({ name })}
       />
       <LimitMinutesField minutes={draft.minutes} onChange={minutes => updateDraft({ minutes })} />
-      <SelectionField
-        title="What to limit"
-        selection={draft.selection}
-        violation={form.violation}
-        isJustPicked={Boolean(pickedSelection)}
-        onChange={selection => updateDraft({ selection })}
-      />
-      <BlockedPlatformsField
-        platforms={draft.blockedPlatforms}
-        onChange={blockedPlatforms => updateDraft({ blockedPlatforms })}
-      />
+      <RuleScopeFields title="What to limit" isJustPicked={Boolean(pickedSelection)} form={form} />
     </RuleEditorFrame>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { SelectionField } from '../../../components/rules/SelectionField';
+import { FieldError } from '../../../components/FieldError';
 import { Section } from '../../../components/Section';
-import { BlockedPlatformsField } from '../../../components/social/BlockedPlatformsField';
 import { TextField } from '../../../components/TextField';
 import { EMPTY_BLOCK_SELECTION } from '../../../constants/protection';
 import { applyTimeBlock, findRule } from '../../../domain/rules/editRecords';
@@ -14,8 +13,8 @@ import { selectTimeBlocks } from '../../../store/rules/selectors';
 import type { TimeBlockDraft } from '../../../types/rules';
 import { formatMinutesInWords } from '../../../utils/formatTime';
 import { formatDaysInWords } from '../weekdays';
-import { FieldError } from './FieldError';
 import { RuleEditorFrame } from './RuleEditorFrame';
+import { RuleScopeFields } from './RuleScopeFields';
 import { TimeRangeCard } from './TimeRangeCard';
 import { useRuleForm } from './useRuleForm';
 import { WeekdayPicker } from './WeekdayPicker';
@@ -74,16 +73,7 @@ export function TimeBlockEditorScreen({ route }: ScreenProps<'TimeBlockEditor'>)
         <WeekdayPicker days={draft.days} onChange={days => updateDraft({ days })} />
         <FieldError message={errors.days} />
       </Section>
-      <SelectionField
-        selection={draft.selection}
-        violation={form.violation}
-        isJustPicked={Boolean(pickedSelection)}
-        onChange={selection => updateDraft({ selection })}
-      />
-      <BlockedPlatformsField
-        platforms={draft.blockedPlatforms}
-        onChange={blockedPlatforms => updateDraft({ blockedPlatforms })}
-      />
+      <RuleScopeFields title="What to block" isJustPicked={Boolean(pickedSelection)} form={form} />
     </RuleEditorFrame>
   );
 }

@@ -73,7 +73,7 @@ const RESULTS = {
   masterOff: {
     icon: ShieldOff,
     title: 'One switch left',
-    message: 'All rules is off, so nothing is blocked yet.',
+    message: 'Your rules are switched off, so nothing is blocked yet.',
   },
   needsPlan: {
     icon: Lock,
