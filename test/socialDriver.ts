@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { FilterKey } from '../src/types/filters';
 import type { NavigationCause } from '../src/types/social';
-import type { FakeServices } from './fakes/createFakeServices';
 import type { FakePage } from './fakes/FakeSiteView';
 import { applyChange, press, renderApp } from './renderApp';
 
@@ -34,11 +33,6 @@ export function reportHealth(
 ) {
   const data = JSON.stringify({ type: 'filterHealth', filterKey, isWorking });
   return applyChange(() => getPage().getProps().onMessage({ senderUrl, data }));
-}
-
-export function tapWidgetRow({ launcher }: FakeServices, label: string) {
-  const entry = launcher.getLauncherFile()?.entries.find(candidate => candidate.label === label);
-  return applyChange(() => launcher.tapWidgetRow(entry?.id ?? ''));
 }
 
 export function getTileStatus(name: string): string {

@@ -34,6 +34,8 @@ test('catalogue', async ({ app }) => {
   await app.press('Add to launcher');
   await capture(app, 'catalog-link-refused');
   await app.getByRole('button', 'Dismiss').click({ position: { x: 10, y: 10 } });
+  await capture(app, 'catalog-link-discard');
+  await app.press('Discard');
   await app.press('Add a shortcut');
   await capture(app, 'catalog-shortcut');
 });
@@ -57,6 +59,7 @@ test('launcher editor', async ({ app }) => {
   await app.enterText('Name of Messages', 'Messages from my family and friends');
   await capture(app, 'launcher-rename-error');
   await app.press('Done');
+  await app.press('Discard');
   await app.press('Music');
   await capture(app, 'launcher-pause');
 });

@@ -1,15 +1,11 @@
-import { findWidgetEntry, getWidgetLabels } from '../launcher/widgetContent';
+import { getWidgetLabels } from '../launcher/widgetContent';
 import { expect, test, type PreviewPage } from './fixtures';
+import { tapWidgetRow } from './tapWidgetRow';
 
 const readLauncherFile = (app: PreviewPage) => app.useServices(({ launcher }) => launcher.getLauncherFile());
 const readOpenedUrls = (app: PreviewPage) => app.useServices(({ launcher }) => launcher.getOpenedUrls());
 const readWidgetLabels = async (app: PreviewPage) => getWidgetLabels(await readLauncherFile(app));
 const getPreviewRows = (app: PreviewPage) => app.phone.getByTestId('widget-preview').getByRole('button');
-
-async function tapWidgetRow(app: PreviewPage, label: string) {
-  const { id } = findWidgetEntry(await readLauncherFile(app), label);
-  await app.useServices(({ launcher }, entryId: string) => launcher.tapWidgetRow(entryId), id);
-}
 
 async function finishOnboarding(app: PreviewPage, appNames: string[]) {
   await app.open({ scenarios: [] });

@@ -1,5 +1,6 @@
 import { expect, test, type PreviewPage } from './fixtures';
-import { followLink, getSite, openHub, tapWidgetRow } from './socialPages';
+import { followLink, getSite, openHub } from './socialPages';
+import { tapWidgetRow } from './tapWidgetRow';
 
 async function openVideo(app: PreviewPage, title = 'A quiet ridge walk') {
   await followLink(app, 'Subscriptions');
@@ -7,7 +8,7 @@ async function openVideo(app: PreviewPage, title = 'A quiet ridge walk') {
   await expect(getSite(app).locator('#movie_player')).toBeVisible();
 }
 
-test('acceptance check 10: the comments filter hides the comments, also after a restart', async ({ app }) => {
+test('Acceptance check 10: the comments filter hides the comments, also after a restart', async ({ app }) => {
   const comments = getSite(app).getByText('Comments');
   await openHub(app);
   await app.press('YouTube filters');

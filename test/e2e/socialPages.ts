@@ -14,10 +14,3 @@ export function getSite(app: PreviewPage): FrameLocator {
 export function followLink(app: PreviewPage, name: string) {
   return getSite(app).getByRole('link', { name }).first().click();
 }
-
-export function tapWidgetRow(app: PreviewPage, label: string) {
-  return app.useServices(({ launcher }, entryLabel) => {
-    const entry = launcher.getLauncherFile()?.entries.find(candidate => candidate.label === entryLabel);
-    launcher.tapWidgetRow(entry?.id ?? '');
-  }, label);
-}

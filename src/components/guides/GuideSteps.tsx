@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useFontScale';
@@ -38,7 +38,13 @@ export function GuideSteps({
   const pictureHeight = useSafeAreaFrame().height * (useIsLargeText() ? 0.3 : 0.45);
   const step = steps[stepIndex];
   const isLastStep = stepIndex === steps.length - 1;
-  const handleBack = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : onBackFromFirstStep;
+
+  // VoiceOver's focus stays on the pressed button, so it would not read the new step.
+  const showStep = (index: number) => {
+    setStepIndex(index);
+    AccessibilityInfo.announceForAccessibility(`${steps[index]?.title}. ${steps[index]?.text}`);
+  };
+  const handleBack = stepIndex > 0 ? () => showStep(stepIndex - 1) : onBackFromFirstStep;
 
   return (
     <Screen
@@ -50,7 +56,7 @@ export function GuideSteps({
           )}
           <Button
             label={isLastStep ? finishLabel : 'Next'}
-            onPress={isLastStep ? onFinish : () => setStepIndex(stepIndex + 1)}
+            onPress={isLastStep ? onFinish : () => showStep(stepIndex + 1)}
           />
         </ButtonRow>
       }

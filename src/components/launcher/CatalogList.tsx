@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { CATALOG_APPS, CATALOG_SECTIONS, createCatalogDraft } from '../../domain/launcher/catalog';
+import { CATALOG_SECTIONS, createCatalogDraft } from '../../domain/launcher/catalog';
 import { hasSameTarget } from '../../domain/launcher/entries';
-import { buildSearchIndex, searchCatalog } from '../../domain/launcher/searchCatalog';
 import { useServices } from '../../hooks/useServices';
 import type { CatalogApp, CustomTargetType, EntryDraft, EntryTarget } from '../../types/launcher';
 import { AppText } from '../AppText';
@@ -17,25 +16,25 @@ import { CatalogRow } from './CatalogRow';
 type CatalogItem = CatalogApp | string;
 
 const ALL_ITEMS = CATALOG_SECTIONS.flatMap((section): CatalogItem[] => [section.title, ...section.apps]);
-const SEARCH_INDEX = buildSearchIndex(CATALOG_APPS);
 const FADE_HEIGHT = 56;
 
 interface CatalogListProps {
-  query: string;
+  /** The search results, or null for the whole catalogue. */
+  matches: CatalogApp[] | null;
   pickedTargets: EntryTarget[];
   onToggle(draft: EntryDraft): void;
   onCustomPress(targetType: CustomTargetType): void;
 }
 
 export function CatalogList({
-  query,
+  matches,
   pickedTargets,
   onToggle,
   onCustomPress,
 }: CatalogListProps): ReactElement {
   const { EdgeFade } = useServices().views;
   const listRef = useRef<ComponentRef<typeof FlashList<CatalogItem>>>(null);
-  const items = useMemo(() => (query.trim() ? searchCatalog(SEARCH_INDEX, query) : ALL_ITEMS), [query]);
+  const items = matches ?? ALL_ITEMS;
 
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [items]);
 

@@ -1,19 +1,22 @@
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { CATALOG_APPS } from '../../domain/launcher/catalog';
+import { buildSearchIndex, searchCatalog } from '../../domain/launcher/searchCatalog';
 import { useServices } from '../../hooks/useServices';
 import type { CustomTargetType, EntryDraft, EntryTarget } from '../../types/launcher';
-import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import { CatalogList } from './CatalogList';
-import { CustomEntryForm } from './CustomEntryForm';
+import { CustomEntrySheet } from './CustomEntrySheet';
+
+const SEARCH_INDEX = buildSearchIndex(CATALOG_APPS);
 
 interface CatalogPickerProps {
   /** Hidden during a search, to leave room for the results above the keyboard. */
   title?: ReactNode;
   pickedTargets: EntryTarget[];
-  /** The line under the search field. */
+  /** The line under the search field, hidden while nothing matches. */
   renderChips(openCustomForm: (targetType: CustomTargetType) => void): ReactNode;
   onToggle(draft: EntryDraft): void;
   /** Resolves with whether the entry was added. The form stays open otherwise. */
@@ -31,6 +34,7 @@ export function CatalogPicker({
   const { haptics } = useServices();
   const [query, setQuery] = useState('');
   const [customType, setCustomType] = useState<CustomTargetType | null>(null);
+  const matches = useMemo(() => (query.trim() ? searchCatalog(SEARCH_INDEX, query) : null), [query]);
 
   const handleToggle = (draft: EntryDraft) => {
     haptics.playSelection();
@@ -60,28 +64,20 @@ export function CatalogPicker({
           returnKeyType="search"
           onChangeText={setQuery}
         />
-        {renderChips(setCustomType)}
+        {matches?.length !== 0 && renderChips(setCustomType)}
       </View>
       <CatalogList
-        query={query}
+        matches={matches}
         pickedTargets={pickedTargets}
         onToggle={handleToggle}
         onCustomPress={setCustomType}
       />
-      <Sheet
-        isOpen={customType !== null}
-        title={customType === 'shortcut' ? 'Shortcut' : 'Custom link'}
+      <CustomEntrySheet
+        targetType={customType}
+        query={query}
+        onSubmit={handleAddCustom}
         onClose={() => setCustomType(null)}
-      >
-        {customType && (
-          <CustomEntryForm
-            key={customType}
-            targetType={customType}
-            initialLabel={query.trim()}
-            onSubmit={handleAddCustom}
-          />
-        )}
-      </Sheet>
+      />
     </>
   );
 }

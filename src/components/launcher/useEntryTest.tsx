@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { recordOpenResult, testEntry } from '../../store/launcher/openEntry';
+import { recordTestResult } from '../../store/launcher/entryCommands';
+import { testEntry } from '../../store/launcher/openEntry';
 import type { LauncherEntry } from '../../types/launcher';
 import { ActionSheet } from '../ActionSheet';
 
@@ -10,26 +11,23 @@ interface EntryTest {
   confirmationSheet: ReactElement;
 }
 
-/** Tests an entry. `onResult` is called after its `needsSetup` has been stored. */
-export function useEntryTest(onResult?: (hasOpened: boolean, entry: LauncherEntry) => void): EntryTest {
+/** Tests an entry. `onResult` is called once the outcome has been stored. */
+export function useEntryTest(onResult?: (hasOpened: boolean) => void): EntryTest {
   const dispatch = useAppDispatch();
   const [unconfirmedEntry, setUnconfirmedEntry] = useState<LauncherEntry | null>(null);
 
-  const startTest = async (entry: LauncherEntry) => {
-    const result = await dispatch(testEntry(entry.id));
-    if (result === 'unconfirmed') {
-      setUnconfirmedEntry(entry);
-    } else {
-      onResult?.(result === 'opened', entry);
+  const finishTest = async (entry: LauncherEntry, hasOpened: boolean) => {
+    if ((await dispatch(recordTestResult(entry, hasOpened))).status === 'done') {
+      onResult?.(hasOpened);
     }
   };
 
-  const handleAnswer = async (hasOpened: boolean) => {
-    if (unconfirmedEntry) {
-      await dispatch(recordOpenResult(unconfirmedEntry.id, hasOpened));
-      onResult?.(hasOpened, unconfirmedEntry);
-    }
+  const startTest = async (entry: LauncherEntry) => {
+    const result = await dispatch(testEntry(entry));
+    return result === 'unconfirmed' ? setUnconfirmedEntry(entry) : finishTest(entry, result === 'opened');
   };
+
+  const handleAnswer = (hasOpened: boolean) => unconfirmedEntry && finishTest(unconfirmedEntry, hasOpened);
 
   const confirmationSheet = (
     <ActionSheet

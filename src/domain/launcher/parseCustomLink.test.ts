@@ -8,6 +8,8 @@ test.each([
   ['spotify:track:4uLU6h', 'spotify:track:4uLU6h'],
   ['com.apple.home://', 'com.apple.home://'],
   ['tel:+442079460000', 'tel:+442079460000'],
+  ['tel:\u202d+442079460000\u202c', 'tel:+442079460000'],
+  ['\u200ehttps://example.com/\u200b\n', 'https://example.com/'],
   ['mailto:me@example.com', 'mailto:me@example.com'],
   ['example.com/path', 'https://example.com/path'],
   ['example.com:8443/Path?a=1#b', 'https://example.com:8443/Path?a=1#b'],
@@ -31,6 +33,7 @@ test.each([
   ['my bank', 'malformed'],
   ['https://', 'malformed'],
   ['https://my bank.com', 'malformed'],
+  ['notes://find?q=\ud83d', 'malformed'],
   ['://path', 'malformed'],
 ])('refuses %j as %s', (input, status) => {
   expect(parseCustomLink(input)).toEqual({ status });

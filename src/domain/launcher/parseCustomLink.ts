@@ -10,10 +10,14 @@ const WEB_ADDRESS = /^[^\s:/?#@.]+(\.[^\s:/?#@.]+)+(:\d+)?([/?#].*)?$/;
 const SCHEME_AND_REST = /^([a-z][a-z\d+.-]*)(?::(.*))?$/i;
 const AUTHORITY_AND_PATH = /^(\/\/[^/?#]*)?(.*)$/;
 const CHARACTERS_TO_ENCODE = /[^\w\-.~:/?#[\]@!$&'()*+,;=%]+|%(?![\da-f]{2})/gi;
+/** Zero-width spaces and direction marks, which Contacts and chat apps put around copied text. */
+const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+/** With the u flag this matches no complete pair. `encodeURIComponent` throws on what it matches. */
+const LONE_SURROGATE = /[\ud800-\udfff]/u;
 
 /** Turns what people type or paste (`Spotify`, `spotify:`, `example.com/path`) into a URL that iOS accepts. */
 export function parseCustomLink(input: string): ParsedLink {
-  const text = input.trim();
+  const text = input.replace(INVISIBLE_MARKS, '').trim();
   if (text === '') {
     return { status: 'empty' };
   }
@@ -24,7 +28,7 @@ export function parseCustomLink(input: string): ParsedLink {
   const [, typedScheme, rest = ''] =
     SCHEME_AND_REST.exec(WEB_ADDRESS.test(text) ? `https://${text}` : text) ?? [];
   const scheme = typedScheme?.toLowerCase();
-  if (scheme === undefined) {
+  if (scheme === undefined || LONE_SURROGATE.test(text)) {
     return { status: 'malformed' };
   }
   if (UNSAFE_SCHEMES.includes(scheme)) {

@@ -124,7 +124,7 @@ describe('sign-in', () => {
     expect(decide(url, { platform: 'youtube', currentUrl: 'https://accounts.google.com/' }).type).toBe(
       'loadHere',
     );
-    expect(decide(url, { platform: 'youtube' }).type).toBe('offerSafari');
+    expect(decide(url, { platform: 'youtube' }).type).toBe('offerExternal');
   });
 });
 
@@ -137,7 +137,7 @@ describe('other websites', () => {
     'https://notinstagram.com/',
     'http://example.org/',
   ])('offers Safari for %s', url => {
-    expect(decide(url)).toEqual({ type: 'offerSafari', url });
+    expect(decide(url)).toEqual({ type: 'offerExternal', url });
   });
 
   test.each([
@@ -146,7 +146,7 @@ describe('other websites', () => {
     'https://www.youtube.com/redirect?q=https%3A%2F%2Fexample.org%2Fa',
     'https://www.tiktok.com/link/v2?target=https%3A%2F%2Fexample.org%2Fa',
   ])('unwraps the outbound redirect %s', url => {
-    expect(decide(url)).toEqual({ type: 'offerSafari', url: 'https://example.org/a' });
+    expect(decide(url)).toEqual({ type: 'offerExternal', url: 'https://example.org/a' });
   });
 
   test('applies the policy to the destination of an outbound redirect', () => {

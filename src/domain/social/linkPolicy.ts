@@ -1,5 +1,6 @@
 import type { Platform } from '../../types/filters';
 import type { NavigationRequest } from '../../types/social';
+import { parseContactLink } from './parseContactLink';
 import { SITES } from './sites';
 import {
   findPlatform,
@@ -28,7 +29,7 @@ export type LinkDecision =
   | { type: 'refuseAppLink' }
   | { type: 'loadHere'; url: string }
   | { type: 'openPlatform'; platform: Platform; url: string }
-  | { type: 'offerSafari'; url: string };
+  | { type: 'offerExternal'; url: string };
 
 function toSecureUrl(url: URL): string {
   return url.href.replace(/^http:/, 'https:');
@@ -38,6 +39,9 @@ function toSecureUrl(url: URL): string {
 function resolveDestination(url: URL | null, context: LinkContext): LinkDecision {
   if (!url || DOCUMENT_PROTOCOLS.includes(url.protocol)) {
     return { type: 'ignore' };
+  }
+  if (parseContactLink(url.href)) {
+    return { type: 'offerExternal', url: url.href };
   }
   if (!isWebUrl(url) || APP_STORE_HOSTS.includes(url.hostname)) {
     return { type: 'refuseAppLink' };
@@ -51,7 +55,7 @@ function resolveDestination(url: URL | null, context: LinkContext): LinkDecision
   }
   const platform = findPlatform(url.hostname);
   if (!platform) {
-    return { type: 'offerSafari', url: url.href };
+    return { type: 'offerExternal', url: url.href };
   }
   if (SITES[platform].appHandOffHosts.includes(url.hostname)) {
     const mirroredUrl = getMirroredUrl(platform, url);

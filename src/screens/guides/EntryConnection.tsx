@@ -14,6 +14,13 @@ interface EntryConnectionProps {
   onDone(): void;
 }
 
+function describeProblem({ label, needsSetup }: LauncherEntry, hasFailedTest: boolean): string {
+  if (hasFailedTest) {
+    return `${label} still didn’t open`;
+  }
+  return needsSetup ? `${label} needs setup` : `Trouble opening ${label}?`;
+}
+
 /** Gets one entry to open: another try first, then the steps to a shortcut. */
 export function EntryConnection({ entry, onDone }: EntryConnectionProps): ReactElement {
   const [stage, setStage] = useState<'problem' | 'shortcut' | 'connected'>('problem');
@@ -42,7 +49,7 @@ export function EntryConnection({ entry, onDone }: EntryConnectionProps): ReactE
           <EmptyState
             icon={Unplug}
             tone="warning"
-            title={hasFailedTest ? `${entry.label} still didn’t open` : `${entry.label} needs setup`}
+            title={describeProblem(entry, hasFailedTest)}
             message="Check that it’s installed, then try again. Some apps open only through a shortcut, which takes about a minute to make."
           />
         </Screen>
@@ -51,7 +58,7 @@ export function EntryConnection({ entry, onDone }: EntryConnectionProps): ReactE
         <ShortcutSteps
           entry={entry}
           hasFailedTest={hasFailedTest}
-          onTest={() => startTest(entry)}
+          onTest={target => startTest({ ...entry, targetType: 'shortcut', target })}
           onBack={() => showStage('problem')}
         />
       )}

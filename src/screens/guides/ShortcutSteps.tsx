@@ -11,7 +11,6 @@ import { getFieldErrors } from '../../domain/validation';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { toastRequested } from '../../store/app/slice';
-import { setEntryShortcut } from '../../store/launcher/entryCommands';
 import type { LauncherEntry } from '../../types/launcher';
 import { NewShortcutDrawing, OpenAppActionDrawing, RenameShortcutDrawing } from './shortcutDrawings';
 
@@ -25,7 +24,7 @@ const NEW_SHORTCUT_ACTION = {
 interface ShortcutStepsProps {
   entry: LauncherEntry;
   hasFailedTest: boolean;
-  onTest(): void;
+  onTest(shortcutName: string): Promise<void>;
   onBack(): void;
 }
 
@@ -35,12 +34,7 @@ export function ShortcutSteps({ entry, hasFailedTest, onTest, onBack }: Shortcut
   const form = useFormik({
     initialValues: { shortcutName: entry.targetType === 'shortcut' ? entry.target : entry.label },
     validate: values => getFieldErrors(FORM_SCHEMA, values),
-    async onSubmit({ shortcutName }) {
-      const result = await dispatch(setEntryShortcut(entry.id, shortcutName));
-      if (result.status === 'done') {
-        onTest();
-      }
-    },
+    onSubmit: values => onTest(Joi.attempt(values, FORM_SCHEMA).shortcutName),
   });
 
   const handleOpenShortcuts = async () => {

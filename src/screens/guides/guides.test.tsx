@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { entryNeedingSetup, onboarded } from '../../../dev/scenarios/launcher';
+import { readWidgetAction } from '../../../test/launcher/launcherScreen';
 import { enterText, press, renderApp, restartApp } from '../../../test/renderApp';
 
 async function pressNext(pressCount) {
@@ -43,7 +45,7 @@ test('the Done mark can be set without reading the steps', async () => {
   expect(screen.queryByText('Hide other pages')).toBeNull();
 });
 
-test('the wallpaper step shares an image in the design’s colour', async () => {
+test('the wallpaper step shares an image in the design’s color', async () => {
   const services = await renderApp();
   await press('Hide other pages');
   await pressNext(4);
@@ -96,4 +98,40 @@ test('a blank shortcut name is refused', async () => {
   await testShortcut('  ');
 
   expect(screen.getByText('Enter the shortcut’s name.')).toBeOnTheScreen();
+});
+
+test.each(['No, it didn’t', 'Not sure'])(
+  'a working entry keeps its link after "%s" to a shortcut',
+  async label => {
+    const services = await renderApp();
+    await press('Apps');
+    await press('Options for Maps');
+    await press('Connection guide');
+
+    await testShortcut('Maps');
+    await press(label);
+
+    expect(readWidgetAction(services, 'Maps')).toMatchObject({ type: 'openUrl', url: 'maps://' });
+  },
+);
+
+test('does not report an entry as connected when the result cannot be saved', async () => {
+  const services = await openConnectionGuide();
+  services.launcher.setUnavailableUrls([]);
+  services.sqlFile.failStatements(/launcher_entries/);
+
+  await press('Try again');
+
+  expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+  expect(screen.queryByText('Bank is connected')).toBeNull();
+});
+
+test('announces each step to VoiceOver, whose focus stays on the button', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await renderApp();
+  await press('Add the widget');
+
+  await press('Next');
+
+  expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^Tap Edit, then Add Widget\. It’s in/));
 });

@@ -125,3 +125,12 @@ test('sets up two designs with different apps', async () => {
 
   expect(readWidgetLabels(services)).toEqual({ Everyday: INITIAL_LABELS, Work: ['Phone', 'Slack'] });
 });
+
+test('carries a link pasted into the search field into the link field', async () => {
+  await openCatalog();
+  await enterText('Search apps', ' example.com/path ');
+
+  await press('Add a custom link');
+
+  expect(screen.getByText('Opens https://example.com/path')).toBeOnTheScreen();
+});

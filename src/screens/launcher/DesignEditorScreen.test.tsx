@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import type { Scenario } from '../../../dev/Scenario';
 import { fullLauncher, onboarded } from '../../../dev/scenarios/launcher';
 import {
@@ -7,7 +7,8 @@ import {
   readWidgetDesign,
   readWidgetLabels,
 } from '../../../test/launcher/launcherScreen';
-import { applyChange, enterText, press, renderApp, restartApp, setSlider } from '../../../test/renderApp';
+import { listRenderedText } from '../../../test/listRenderedText';
+import { dragSlider, enterText, press, renderApp, restartApp, setSlider } from '../../../test/renderApp';
 
 async function openEditor(...scenarios: Scenario[]) {
   const services = await renderApp({ scenarios: [onboarded, ...scenarios] });
@@ -59,17 +60,29 @@ test('saves a new name and font to the same design', async () => {
 
 test('renders only the preview and the value during a slider drag', async () => {
   await openEditor();
-  const getControlProps = () =>
-    ['Spacing', 'Newsreader', 'Ink', 'Save'].map(label => screen.getByLabelText(label).props);
-  const previousProps = getControlProps();
 
-  await applyChange(() => fireEvent(screen.getByLabelText('Size'), 'valueChange', 14));
+  const renderedText = await listRenderedText(() => dragSlider('Size', 14));
 
-  expect(screen.getByText('14 pt')).toBeOnTheScreen();
+  expect(renderedText).toEqual([
+    ...INITIAL_LABELS,
+    'Everything fits',
+    'Small',
+    'Medium',
+    'Large',
+    'Size',
+    '14',
+    ' pt',
+  ]);
+});
+
+test('previews the dragged size before the drag ends', async () => {
+  await openEditor();
+
+  await dragSlider('Size', 14);
+
   expect(within(screen.getByTestId('widget-preview')).getByText('Phone')).toHaveStyle({
     fontSize: 14 * (200 / 354),
   });
-  getControlProps().forEach((props, index) => expect(props).toBe(previousProps[index]));
 });
 
 test('says how many rows do not fit', async () => {

@@ -9,17 +9,12 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SPACING } from '../../constants/theme';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useServices } from '../../hooks/useServices';
-import { toastRequested } from '../../store/app/slice';
+import { openExternalLink } from '../../store/app/openExternalLink';
 import { LEGAL_DOCUMENTS } from './legalDocuments';
 
 export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { systemLinks } = useServices();
   const { title, summary, sections, link } = LEGAL_DOCUMENTS[route.params.document];
-
-  const handleOpenLink = (url: string) =>
-    systemLinks.openWebsite(url).catch(() => dispatch(toastRequested('That link didn’t open.')));
 
   return (
     <Screen header={<ScreenHeader />}>
@@ -37,7 +32,7 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
           label={link.label}
           variant="neutral"
           icon={ExternalLink}
-          onPress={() => handleOpenLink(link.url)}
+          onPress={() => dispatch(openExternalLink(link.url))}
         />
       )}
     </Screen>

@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import generatedCatalog from '../../assets/licenses.generated.json';
 import { AppText } from '../../components/AppText';
@@ -11,39 +12,38 @@ import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import type { Credit, LicenseCatalog } from '../../types/licenses';
 
 const CATALOG: LicenseCatalog = generatedCatalog;
-const SECTIONS = CATALOG.sections.map(({ title, credits }) => ({ title, data: credits }));
+/** A string is a section title. */
+const ITEMS = CATALOG.sections.flatMap(({ title, credits }) => [title, ...credits]);
 
 function getParagraphs({ copyright, textIndex }: Credit): string[] {
   return `${copyright}\n${CATALOG.texts[textIndex]}`.trim().split('\n');
-}
-
-function Divider(): ReactElement {
-  return <View style={styles.divider} />;
 }
 
 export function LicensesScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const [openCredit, setOpenCredit] = useState<Credit | null>(null);
 
+  const renderItem = ({ item }: { item: Credit | string }) =>
+    typeof item === 'string' ? (
+      <AppText variant="overline" role="heading" style={styles.sectionTitle}>
+        {item}
+      </AppText>
+    ) : (
+      <View style={styles.row}>
+        <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenCredit(item)} />
+      </View>
+    );
+
   return (
     <Screen header={<ScreenHeader title="Licences" />} scrolls={false}>
-      <SectionList
-        sections={SECTIONS}
-        keyExtractor={credit => credit.name}
-        initialNumToRender={18}
-        stickySectionHeadersEnabled={false}
+      <FlashList
+        data={ITEMS}
+        keyExtractor={item => (typeof item === 'string' ? `section:${item}` : item.name)}
+        getItemType={item => typeof item}
         indicatorStyle="white"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.section }]}
         ListHeaderComponent={<AppText>Quietline is built on these open projects.</AppText>}
-        ItemSeparatorComponent={Divider}
-        renderSectionHeader={({ section }) => (
-          <AppText variant="overline" role="heading" style={styles.sectionTitle}>
-            {section.title}
-          </AppText>
-        )}
-        renderItem={({ item }) => (
-          <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenCredit(item)} />
-        )}
+        renderItem={renderItem}
       />
       <Sheet isOpen={openCredit !== null} title={openCredit?.name ?? ''} onClose={() => setOpenCredit(null)}>
         {openCredit &&
@@ -60,5 +60,5 @@ export function LicensesScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
   sectionTitle: { marginTop: SPACING.section },
-  divider: { height: SIZES.border, backgroundColor: COLORS.cardBorder },
+  row: { borderBottomWidth: SIZES.border, borderBottomColor: COLORS.cardBorder },
 });

@@ -134,6 +134,28 @@ describe('links', () => {
     expect(getPage().urls).toEqual([HOME_URL]);
   });
 
+  test.each([
+    ['MAILTO:shop@example.org', 'Write an email', 'shop@example.org'],
+    ['tel:+442079460000', 'Call', '+442079460000'],
+  ])('%s opens only after a tap on "%s"', async (url, label, recipient) => {
+    await followLink(url);
+    expect(services.calls.openedWebsites).toEqual([]);
+    expect(screen.getByText(`This link is addressed to ${recipient}.`)).toBeOnTheScreen();
+
+    await press(label);
+
+    expect(services.calls.openedWebsites).toEqual([url.toLowerCase()]);
+  });
+
+  test('a link that iOS cannot open is reported', async () => {
+    services.systemLinks.openWebsite = () => Promise.reject(new Error('No app handles mailto'));
+    await followLink('mailto:shop@example.org');
+
+    await press('Write an email');
+
+    expect(screen.getByText('That link didn’t open.')).toBeOnTheScreen();
+  });
+
   test('the blank page of t.co is told to go back once its destination is known', async () => {
     await followLink('https://t.co/abc', 'newWindow');
 

@@ -12,15 +12,9 @@ import {
 } from '../../../dev/scenarios/protection';
 import { instagramPause } from '../../../dev/scenarios/social';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { tapWidgetRow } from '../../../test/launcher/launcherScreen';
 import { advanceClock, press, renderApp, restartApp } from '../../../test/renderApp';
-import {
-  followLink,
-  getPage,
-  getTileStatus,
-  queryPage,
-  renderHub,
-  tapWidgetRow,
-} from '../../../test/socialDriver';
+import { followLink, getPage, getTileStatus, queryPage, renderHub } from '../../../test/socialDriver';
 import { setOpenMode } from '../../store/social/commands';
 
 const POST_URL = 'https://www.instagram.com/p/1/';

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { instagramEntry, onboarded } from '../../../dev/scenarios/launcher';
 import { activePlan } from '../../../dev/scenarios/protection';
+import { tapWidgetRow } from '../../../test/launcher/launcherScreen';
 import { press, renderApp, restartApp } from '../../../test/renderApp';
-import { getPage, queryPage, renderHub, tapWidgetRow } from '../../../test/socialDriver';
+import { getPage, queryPage, renderHub } from '../../../test/socialDriver';
 import { SAVE_ERROR_MESSAGE } from '../../store/defineCommand';
 
 const HOME_URL = 'https://www.instagram.com/';

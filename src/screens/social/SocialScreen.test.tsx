@@ -27,7 +27,7 @@ test('a sheet offers only its platform’s filters, and states the website’s l
   expect(screen.getByText(/refuses chats.*no notifications/)).toBeOnTheScreen();
 });
 
-test('acceptance check 10: the website opens with the comments filter that was turned on', async () => {
+test('Acceptance check 10: the website opens with the comments filter that was turned on', async () => {
   await renderHub();
   await press('YouTube filters');
   await press('Comments', 'switch');

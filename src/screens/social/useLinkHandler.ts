@@ -10,7 +10,7 @@ import type { Platform } from '../../types/filters';
 import type { NavigationRequest } from '../../types/social';
 
 interface LinkHandler {
-  /** Another website that the page asked for, until the user has decided about it. */
+  /** A link that would leave the app, until the user has decided about it. */
   externalUrl: string | null;
   clearExternalUrl(): void;
   loadUrl(url: string): void;
@@ -51,7 +51,7 @@ export function useLinkHandler(
           navigation.push('Browser', { platform: decision.platform, url: decision.url });
         }
         break;
-      case 'offerSafari':
+      case 'offerExternal':
         setExternalUrl(decision.url);
         break;
       case 'refuseAppLink':

@@ -17,7 +17,7 @@ function normalizeDraft(
   const otherDesigns = designs.filter(design => design.id !== designId);
   return {
     ...draft,
-    name: getUniqueDesignName(draft.name.trim(), otherDesigns),
+    name: getUniqueDesignName(draft.name, otherDesigns),
     entryIds: getDesignEntries(draft, entries).map(entry => entry.id),
   };
 }

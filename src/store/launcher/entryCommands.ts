@@ -9,9 +9,10 @@ import {
 } from '../../domain/launcher/entries';
 import type { EntryDraft, LauncherEntry } from '../../types/launcher';
 import { toastRequested } from '../app/slice';
-import { defineCommand } from '../defineCommand';
+import { defineCommand, DONE } from '../defineCommand';
 import type { StoreContext } from '../types';
 import { saveLauncher } from './saveLauncher';
+import { selectEntry } from './selectors';
 
 export const ENTRY_LIMIT_MESSAGE = `Your launcher holds up to ${MAX_ENTRY_COUNT} apps. Remove one to add another.`;
 
@@ -58,7 +59,7 @@ export const reorderEntries = defineCommand('reorderEntries', (context, orderedI
 );
 
 export const renameEntry = defineCommand('renameEntry', (context, entryId: string, label: string) =>
-  saveEntryChanges(context, entryId, { label: label.trim() }),
+  saveEntryChanges(context, entryId, { label }),
 );
 
 export const setEntryDelay = defineCommand(
@@ -67,14 +68,23 @@ export const setEntryDelay = defineCommand(
     saveEntryChanges(context, entryId, { launchDelaySeconds }),
 );
 
-export const setEntryNeedsSetup = defineCommand(
-  'setEntryNeedsSetup',
-  (context, entryId: string, needsSetup: boolean) => saveEntryChanges(context, entryId, { needsSetup }),
-);
+async function saveOpenResult(context: StoreContext, entryId: string, hasOpened: boolean) {
+  const needsSetup = !hasOpened;
+  const isUnchanged = selectEntry(context.getState(), entryId)?.needsSetup === needsSetup;
+  return isUnchanged ? DONE : saveEntryChanges(context, entryId, { needsSetup });
+}
 
-/** Makes the entry run the named shortcut. `needsSetup` stays as it is until a test succeeds. */
-export const setEntryShortcut = defineCommand(
-  'setEntryShortcut',
-  (context, entryId: string, shortcutName: string) =>
-    saveEntryChanges(context, entryId, { targetType: 'shortcut', target: shortcutName.trim() }),
+export const recordOpenResult = defineCommand('recordOpenResult', saveOpenResult);
+
+/** `testedEntry` may carry a new target, which replaces the stored one only if it opened. */
+export const recordTestResult = defineCommand(
+  'recordTestResult',
+  async (context, testedEntry: LauncherEntry, hasOpened: boolean) => {
+    const { id, targetType, target } = testedEntry;
+    const storedEntry = selectEntry(context.getState(), id);
+    if (!storedEntry || hasSameTarget(storedEntry, testedEntry)) {
+      return saveOpenResult(context, id, hasOpened);
+    }
+    return hasOpened ? saveEntryChanges(context, id, { targetType, target, needsSetup: false }) : DONE;
+  },
 );

@@ -1,6 +1,7 @@
 import { getErrorCode } from '../../utils/getErrorCode';
 import type { AppThunk } from '../types';
-import { handleOpenFailure, openEntry, recordOpenResult } from './openEntry';
+import { recordOpenResult } from './entryCommands';
+import { handleOpenFailure, openEntry } from './openEntry';
 
 /** Finishes the latest widget tap, which the scene delegate has already handled as far as it can. */
 export function importLaunchResult(): AppThunk<Promise<void>> {
@@ -11,7 +12,8 @@ export function importLaunchResult(): AppThunk<Promise<void>> {
     });
     switch (result?.status) {
       case 'opened':
-        return dispatch(recordOpenResult(result.entryId, true));
+        await dispatch(recordOpenResult(result.entryId, true));
+        return;
       case 'failed':
         return dispatch(handleOpenFailure(result.entryId));
       // An entry that is missing from a damaged or outdated launcher.json can still be in SQLite.

@@ -4,11 +4,12 @@ import {
   getTapAction,
   opensThroughShortcuts,
 } from '../../domain/launcher/entryActions';
+import type { LauncherEntry } from '../../types/launcher';
 import type { LaunchAction } from '../../types/launcherFile';
 import { getErrorCode } from '../../utils/getErrorCode';
 import { navigationRequested, toastRequested } from '../app/slice';
 import type { AppThunk } from '../types';
-import { setEntryNeedsSetup } from './entryCommands';
+import { recordOpenResult } from './entryCommands';
 import { selectEntry, selectOpenModes } from './selectors';
 
 /** `unconfirmed`: Shortcuts opened, and only the user can tell whether the app did. */
@@ -26,15 +27,6 @@ function performAction(action: LaunchAction): AppThunk<Promise<boolean>> {
     } catch (error) {
       services.eventLog.write('openUrlFailed', getErrorCode(error));
       return false;
-    }
-  };
-}
-
-export function recordOpenResult(entryId: string, hasOpened: boolean): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const needsSetup = !hasOpened;
-    if (selectEntry(getState(), entryId)?.needsSetup !== needsSetup) {
-      await dispatch(setEntryNeedsSetup(entryId, needsSetup));
     }
   };
 }
@@ -65,19 +57,13 @@ export function openEntry(
   };
 }
 
-/** Opens the entry without its pause, and updates `needsSetup` unless the result is `unconfirmed`. */
-export function testEntry(entryId: string): AppThunk<Promise<EntryTestResult>> {
+/** Opens `entry` without its pause. `recordTestResult` stores the outcome. */
+export function testEntry(entry: LauncherEntry): AppThunk<Promise<EntryTestResult>> {
   return async (dispatch, getState) => {
-    const entry = selectEntry(getState(), entryId);
-    if (!entry) {
+    const action = getDirectAction(entry, selectOpenModes(getState()));
+    if (!(await dispatch(performAction(action)))) {
       return 'failed';
     }
-    const action = getDirectAction(entry, selectOpenModes(getState()));
-    const hasOpened = await dispatch(performAction(action));
-    if (hasOpened && opensThroughShortcuts(action)) {
-      return 'unconfirmed';
-    }
-    await dispatch(recordOpenResult(entryId, hasOpened));
-    return hasOpened ? 'opened' : 'failed';
+    return opensThroughShortcuts(action) ? 'unconfirmed' : 'opened';
   };
 }

@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Section } from '../../../components/Section';
-import { Sheet } from '../../../components/Sheet';
 import { PALETTES } from '../../../constants/launcher';
 import { COLORS } from '../../../constants/theme';
 import type { Palette } from '../../../types/launcher';
 import { ContrastWarning } from './ContrastWarning';
-import { CustomColorsForm } from './CustomColorsForm';
+import { CustomColorsSheet } from './CustomColorsSheet';
 import { Swatch } from './Swatch';
 
 const PALETTE_ENTRIES = Object.entries(PALETTES);
@@ -58,9 +57,12 @@ export function ColorControls({ palette, onChange }: ColorControlsProps): ReactE
         </Swatch>
       </View>
       <ContrastWarning palette={palette} />
-      <Sheet isOpen={isCustomizing} title="Custom colours" onClose={() => setIsCustomizing(false)}>
-        <CustomColorsForm initialPalette={{ textColor, backgroundColor }} onSubmit={handleCustomSubmit} />
-      </Sheet>
+      <CustomColorsSheet
+        isOpen={isCustomizing}
+        initialPalette={{ textColor, backgroundColor }}
+        onSubmit={handleCustomSubmit}
+        onClose={() => setIsCustomizing(false)}
+      />
     </Section>
   );
 }

@@ -1,14 +1,12 @@
-import { Formik } from 'formik';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet } from '../../../components/launcher/FormSheet';
 import { TextField } from '../../../components/TextField';
 import { MAX_NAME_LENGTH } from '../../../constants/launcher';
 import { nameSchema } from '../../../domain/launcher/schemas';
-import { getFieldErrors } from '../../../domain/validation';
 
-const FORM_SCHEMA = Joi.object({ name: nameSchema });
+const FORM_SCHEMA = Joi.object<{ name: string }>({ name: nameSchema });
 
 interface DesignNameSheetProps {
   title: string;
@@ -27,30 +25,30 @@ export function DesignNameSheet({
   onClose,
 }: DesignNameSheetProps): ReactElement {
   return (
-    <Sheet isOpen={initialName !== undefined} title={title} onClose={onClose}>
-      <Formik
-        initialValues={{ name: initialName ?? '' }}
-        enableReinitialize
-        validate={values => getFieldErrors(FORM_SCHEMA, values)}
-        onSubmit={({ name }) => onSubmit(name.trim())}
-      >
-        {form => (
-          <>
-            <TextField
-              label="Design name"
-              value={form.values.name}
-              error={form.submitCount > 0 && form.errors.name}
-              characterLimit={MAX_NAME_LENGTH}
-              autoFocus
-              selectTextOnFocus
-              returnKeyType="done"
-              onChangeText={form.handleChange('name')}
-              onSubmitEditing={form.submitForm}
-            />
-            <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
-          </>
-        )}
-      </Formik>
-    </Sheet>
+    <FormSheet
+      isOpen={initialName !== undefined}
+      title={title}
+      initialValues={{ name: initialName ?? '' }}
+      schema={FORM_SCHEMA}
+      onSubmit={({ name }) => onSubmit(name)}
+      onClose={onClose}
+    >
+      {form => (
+        <>
+          <TextField
+            label="Design name"
+            value={form.values.name}
+            error={form.submitCount > 0 && form.errors.name}
+            characterLimit={MAX_NAME_LENGTH}
+            autoFocus
+            selectTextOnFocus
+            returnKeyType="done"
+            onChangeText={form.handleChange('name')}
+            onSubmitEditing={form.submitForm}
+          />
+          <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
+        </>
+      )}
+    </FormSheet>
   );
 }

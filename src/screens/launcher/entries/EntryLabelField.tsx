@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DiscardChangesGuard } from '../../../components/DiscardChangesGuard';
 import { TextField } from '../../../components/TextField';
 import { SPACING } from '../../../constants/theme';
 import { nameSchema } from '../../../domain/launcher/schemas';
@@ -16,13 +17,16 @@ interface EntryLabelFieldProps {
 export function EntryLabelField({ entry, onFinish }: EntryLabelFieldProps): ReactElement {
   const dispatch = useAppDispatch();
   const [label, setLabel] = useState(entry.label);
-  const error = nameSchema.validate(label).error?.message;
+  const { value: validLabel, error } = nameSchema.validate(label);
+  const isBlank = label.trim() === '';
 
   const saveLabel = async (): Promise<boolean> => {
     if (error) {
       return false;
     }
-    return label.trim() === entry.label || (await dispatch(renameEntry(entry.id, label))).status === 'done';
+    return (
+      validLabel === entry.label || (await dispatch(renameEntry(entry.id, validLabel))).status === 'done'
+    );
   };
 
   const handleSubmit = async () => {
@@ -46,7 +50,7 @@ export function EntryLabelField({ entry, onFinish }: EntryLabelFieldProps): Reac
         label={`Name of ${entry.label}`}
         hidesLabel
         value={label}
-        error={error}
+        error={error?.message}
         autoFocus
         autoCorrect={false}
         selectTextOnFocus
@@ -54,8 +58,9 @@ export function EntryLabelField({ entry, onFinish }: EntryLabelFieldProps): Reac
         submitBehavior="submit"
         onChangeText={setLabel}
         onSubmitEditing={handleSubmit}
-        onBlur={label.trim() === '' ? onFinish : handleSubmit}
+        onBlur={isBlank ? onFinish : handleSubmit}
       />
+      <DiscardChangesGuard hasChanges={error !== undefined && !isBlank} />
     </View>
   );
 }

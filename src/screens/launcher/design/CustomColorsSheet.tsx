@@ -1,4 +1,4 @@
-import { useFormik } from 'formik';
+import type { FormikProps } from 'formik';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,12 +6,12 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ChipScroller } from '../../../components/launcher/ChipScroller';
+import { FormSheet } from '../../../components/launcher/FormSheet';
 import { TextField } from '../../../components/TextField';
 import { SWATCH_COLORS } from '../../../constants/launcher';
 import { SPACING } from '../../../constants/theme';
 import { parseColor } from '../../../domain/launcher/colors';
 import { colorSchema } from '../../../domain/launcher/schemas';
-import { getFieldErrors } from '../../../domain/validation';
 import type { Palette } from '../../../types/launcher';
 import { ContrastWarning } from './ContrastWarning';
 import { Swatch } from './Swatch';
@@ -23,20 +23,17 @@ const FIELDS = [
   { field: 'backgroundColor', label: 'Background colour' },
 ] as const;
 
-interface CustomColorsFormProps {
+interface CustomColorsSheetProps {
+  isOpen: boolean;
   initialPalette: Palette;
   onSubmit(palette: Palette): void;
+  onClose(): void;
 }
 
-export function CustomColorsForm({ initialPalette, onSubmit }: CustomColorsFormProps): ReactElement {
-  const form = useFormik({
-    initialValues: initialPalette,
-    validate: values => getFieldErrors(FORM_SCHEMA, values),
-    onSubmit: values => onSubmit(Joi.attempt(values, FORM_SCHEMA)),
-  });
+function renderFields(form: FormikProps<Palette>): ReactElement {
   const palette = {
-    textColor: parseColor(form.values.textColor) ?? initialPalette.textColor,
-    backgroundColor: parseColor(form.values.backgroundColor) ?? initialPalette.backgroundColor,
+    textColor: parseColor(form.values.textColor) ?? form.initialValues.textColor,
+    backgroundColor: parseColor(form.values.backgroundColor) ?? form.initialValues.backgroundColor,
   };
 
   return (
@@ -76,6 +73,14 @@ export function CustomColorsForm({ initialPalette, onSubmit }: CustomColorsFormP
       <ContrastWarning palette={palette} />
       <Button label="Use these colours" onPress={form.submitForm} />
     </>
+  );
+}
+
+export function CustomColorsSheet({ initialPalette, ...sheetProps }: CustomColorsSheetProps): ReactElement {
+  return (
+    <FormSheet {...sheetProps} title="Custom colours" initialValues={initialPalette} schema={FORM_SCHEMA}>
+      {renderFields}
+    </FormSheet>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useFormik } from 'formik';
+import type { FormikProps } from 'formik';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,14 +6,15 @@ import { MAX_NAME_LENGTH } from '../../constants/launcher';
 import { COLORS, SPACING } from '../../constants/theme';
 import { parseCustomLink } from '../../domain/launcher/parseCustomLink';
 import { linkSchema, nameSchema, shortcutNameSchema } from '../../domain/launcher/schemas';
-import { getFieldErrors } from '../../domain/validation';
 import type { CustomTargetType, EntryDraft } from '../../types/launcher';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
+import { FormSheet } from './FormSheet';
 
 const FORMS = {
   customScheme: {
+    title: 'Custom link',
     schema: Joi.object({ label: nameSchema, target: linkSchema }),
     hint: 'An app’s own link, or any web address.',
     field: {
@@ -24,25 +25,34 @@ const FORMS = {
     },
   },
   shortcut: {
+    title: 'Shortcut',
     schema: Joi.object({ label: nameSchema, target: shortcutNameSchema }),
     hint: 'Exactly as it appears in the Shortcuts app.',
     field: { label: 'Shortcut name', placeholder: 'Open Bank' },
   },
 } as const;
 
-interface CustomEntryFormProps {
-  targetType: CustomTargetType;
-  initialLabel: string;
+type FormValues = Pick<EntryDraft, 'label' | 'target'>;
+
+interface CustomEntrySheetProps {
+  /** Null closes the sheet. */
+  targetType: CustomTargetType | null;
+  /** The search that preceded the form. */
+  query: string;
   onSubmit(draft: EntryDraft): Promise<void>;
+  onClose(): void;
 }
 
-export function CustomEntryForm({ targetType, initialLabel, onSubmit }: CustomEntryFormProps): ReactElement {
-  const { schema, hint, field } = FORMS[targetType];
-  const form = useFormik({
-    initialValues: { label: initialLabel, target: '' },
-    validate: values => getFieldErrors(schema, values),
-    onSubmit: values => onSubmit({ ...Joi.attempt(values, schema), targetType, needsSetup: false }),
-  });
+/** A link that was pasted into the search field becomes the target, and any other query the label. */
+function getInitialValues(targetType: CustomTargetType, query: string): FormValues {
+  const isLink =
+    targetType === 'customScheme' && /[.:]/.test(query) && parseCustomLink(query).status === 'valid';
+  return isLink ? { label: '', target: query } : { label: query, target: '' };
+}
+
+function renderFields(targetType: CustomTargetType, form: FormikProps<FormValues>): ReactElement {
+  const { hint, field } = FORMS[targetType];
+  const startsWithLabel = form.initialValues.label !== '';
   const errors = form.submitCount > 0 ? form.errors : {};
   const link = targetType === 'customScheme' ? parseCustomLink(form.values.target) : null;
 
@@ -54,7 +64,7 @@ export function CustomEntryForm({ targetType, initialLabel, onSubmit }: CustomEn
         value={form.values.label}
         error={errors.label}
         characterLimit={MAX_NAME_LENGTH}
-        autoFocus={initialLabel === ''}
+        autoFocus={!startsWithLabel}
         onChangeText={form.handleChange('label')}
       />
       <View style={styles.target}>
@@ -63,7 +73,7 @@ export function CustomEntryForm({ targetType, initialLabel, onSubmit }: CustomEn
           value={form.values.target}
           error={errors.target}
           autoCorrect={false}
-          autoFocus={initialLabel !== ''}
+          autoFocus={startsWithLabel}
           returnKeyType="done"
           onChangeText={form.handleChange('target')}
           onSubmitEditing={form.submitForm}
@@ -78,6 +88,27 @@ export function CustomEntryForm({ targetType, initialLabel, onSubmit }: CustomEn
       </View>
       <Button label="Add to launcher" isBusy={form.isSubmitting} onPress={form.submitForm} />
     </>
+  );
+}
+
+export function CustomEntrySheet({
+  targetType,
+  query,
+  onSubmit,
+  onClose,
+}: CustomEntrySheetProps): ReactElement {
+  const formType = targetType ?? 'customScheme';
+  return (
+    <FormSheet
+      isOpen={targetType !== null}
+      title={FORMS[formType].title}
+      initialValues={getInitialValues(formType, query.trim())}
+      schema={FORMS[formType].schema}
+      onSubmit={values => onSubmit({ ...values, targetType: formType, needsSetup: false })}
+      onClose={onClose}
+    >
+      {form => renderFields(formType, form)}
+    </FormSheet>
   );
 }
 
