@@ -4,7 +4,7 @@ export interface SystemLinks {
   /** The first subscriber also receives the URL that started the app, if any. */
   subscribeToUrls(listener: (url: string) => void): Unsubscribe;
   /** Opens an http or https URL outside the app. */
-  openWebsite(url: string): Promise<void>;
+  openExternalUrl(url: string): Promise<void>;
   /** Opens the app's page in the Settings app. */
   openSettings(): Promise<void>;
 }

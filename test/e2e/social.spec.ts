@@ -74,7 +74,9 @@ test('links from a message go to their platform, to Safari or nowhere', async ({
   await app.press('Open in Safari');
   await followLink(app, 'Get the app');
   await expect(app.getByText('That link leads to an app, so it wasn’t opened.')).toBeVisible();
-  expect(await app.useServices(({ calls }) => calls.openedWebsites)).toEqual(['https://example.org/tides']);
+  expect(await app.useServices(({ calls }) => calls.openedExternalUrls)).toEqual([
+    'https://example.org/tides',
+  ]);
 });
 
 test('the widget asks how a social app opens, and the answer survives a restart', async ({ app }) => {

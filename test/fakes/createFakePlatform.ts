@@ -16,7 +16,7 @@ import type { FakeStorage } from './FakeStorage';
 /** Calls whose only effect is outside the app. */
 interface RecordedCalls {
   haptics: string[];
-  openedWebsites: string[];
+  openedExternalUrls: string[];
   openSettingsCount: number;
   removedDomains: string[];
   removeAllWebsiteDataCount: number;
@@ -47,7 +47,7 @@ export function createFakePlatform(storage: FakeStorage, clock: FakeClock): Fake
   let fontScale = 1;
   const calls: RecordedCalls = {
     haptics: [],
-    openedWebsites: [],
+    openedExternalUrls: [],
     openSettingsCount: 0,
     removedDomains: [],
     removeAllWebsiteDataCount: 0,
@@ -97,8 +97,8 @@ export function createFakePlatform(storage: FakeStorage, clock: FakeClock): Fake
     systemLinks: {
       subscribeToUrls: incomingUrls.subscribe,
       openAppWithUrl: incomingUrls.emit,
-      async openWebsite(url) {
-        calls.openedWebsites.push(url);
+      async openExternalUrl(url) {
+        calls.openedExternalUrls.push(url);
       },
       async openSettings() {
         calls.openSettingsCount += 1;

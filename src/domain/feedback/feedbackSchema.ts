@@ -12,8 +12,6 @@ export const MAX_MESSAGE_CODE_UNITS = 40_000;
 
 export const feedbackSchema = Joi.object<{ message: string }>({
   message: createTextSchema({ maxLength: MAX_MESSAGE_LENGTH, requiredMessage: 'Write a message first.' })
-    // SQLite drivers end a string at its first NUL.
-    .replace(/\0/g, '\uFFFD')
     .max(MAX_MESSAGE_CODE_UNITS)
     .messages({ 'string.max': 'That’s too long to send. Shorten it a little.' }),
 });

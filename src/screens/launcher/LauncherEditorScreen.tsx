@@ -1,12 +1,13 @@
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { FormScrollView } from '../../components/FormScrollView';
 import { useEntryTest } from '../../components/launcher/useEntryTest';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -27,7 +28,7 @@ export function LauncherEditorScreen({ navigation, route }: ScreenProps<'Launche
   const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
   const { startTest, confirmationSheet } = useEntryTest();
   const { remove, undoToast } = useEntryRemoval(designId);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollRef = useAnimatedRef<ScrollView>();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.section;
 
   const handleAdd = () => navigation.navigate('Catalog', { designId });
@@ -37,10 +38,10 @@ export function LauncherEditorScreen({ navigation, route }: ScreenProps<'Launche
       scrolls={false}
       header={<ScreenHeader title="Apps" action={<TextButton label="Done" onPress={navigation.goBack} />} />}
     >
-      <Animated.ScrollView
+      <FormScrollView
         ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        indicatorStyle="white"
+        // A dragged row follows the scroll offset on every frame.
+        scrollEventThrottle={16}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         <DesignSwitch designId={designId} onChange={id => navigation.setParams({ designId: id })} />
@@ -64,7 +65,7 @@ export function LauncherEditorScreen({ navigation, route }: ScreenProps<'Launche
             </View>
           </>
         )}
-      </Animated.ScrollView>
+      </FormScrollView>
       <EntrySheet
         entry={entries.find(entry => entry.id === menuEntryId)}
         onTest={startTest}

@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SPACING } from '../../constants/theme';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { openExternalLink } from '../../store/app/openExternalLink';
+import { openExternalUrl } from '../../store/app/openExternalUrl';
 import { LEGAL_DOCUMENTS } from './legalDocuments';
 
 export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
@@ -32,7 +32,7 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
           label={link.label}
           variant="neutral"
           icon={ExternalLink}
-          onPress={() => dispatch(openExternalLink(link.url))}
+          onPress={() => dispatch(openExternalUrl(link.url))}
         />
       )}
     </Screen>

@@ -60,7 +60,7 @@ test('the terms link to Apple’s licence agreement', async () => {
 
   await press(/Apple’s licence agreement/);
 
-  expect(calls.openedWebsites).toEqual([expect.stringMatching(/^https:\/\/www\.apple\.com\/legal\//)]);
+  expect(calls.openedExternalUrls).toEqual([expect.stringMatching(/^https:\/\/www\.apple\.com\/legal\//)]);
 });
 
 test('a licence shows its copyright and its terms', async () => {

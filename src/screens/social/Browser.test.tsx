@@ -125,12 +125,12 @@ describe('links', () => {
 
   test('another website opens in Safari only after a tap', async () => {
     await followLink('https://x.com.example.org/a');
-    expect(services.calls.openedWebsites).toEqual([]);
+    expect(services.calls.openedExternalUrls).toEqual([]);
     expect(screen.getByText(/goes to x\.com\.example\.org,/)).toBeOnTheScreen();
 
     await press('Open in Safari');
 
-    expect(services.calls.openedWebsites).toEqual(['https://x.com.example.org/a']);
+    expect(services.calls.openedExternalUrls).toEqual(['https://x.com.example.org/a']);
     expect(getPage().urls).toEqual([HOME_URL]);
   });
 
@@ -139,16 +139,16 @@ describe('links', () => {
     ['tel:+442079460000', 'Call', '+442079460000'],
   ])('%s opens only after a tap on "%s"', async (url, label, recipient) => {
     await followLink(url);
-    expect(services.calls.openedWebsites).toEqual([]);
+    expect(services.calls.openedExternalUrls).toEqual([]);
     expect(screen.getByText(`This link is addressed to ${recipient}.`)).toBeOnTheScreen();
 
     await press(label);
 
-    expect(services.calls.openedWebsites).toEqual([url.toLowerCase()]);
+    expect(services.calls.openedExternalUrls).toEqual([url.toLowerCase()]);
   });
 
   test('a link that iOS cannot open is reported', async () => {
-    services.systemLinks.openWebsite = () => Promise.reject(new Error('No app handles mailto'));
+    services.systemLinks.openExternalUrl = () => Promise.reject(new Error('No app handles mailto'));
     await followLink('mailto:shop@example.org');
 
     await press('Write an email');

@@ -4,7 +4,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { parseContactLink } from '../../domain/social/parseContactLink';
 import { getHost } from '../../domain/social/siteUrls';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { openExternalLink } from '../../store/app/openExternalLink';
+import { openExternalUrl } from '../../store/app/openExternalUrl';
 
 const CONTACT_LABELS = { mailto: 'Write an email', tel: 'Call', sms: 'Write a text' };
 
@@ -29,7 +29,7 @@ function describeLink(url: string): { message: string; label: string } {
 export function ExternalLinkSheet({ url, onClose }: ExternalLinkSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { message, label } = describeLink(url ?? '');
-  const handleOpen = () => url && dispatch(openExternalLink(url));
+  const handleOpen = () => url && dispatch(openExternalUrl(url));
 
   return (
     <ActionSheet

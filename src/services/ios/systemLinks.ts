@@ -12,6 +12,6 @@ export const systemLinks: SystemLinks = {
     const subscription = Linking.addEventListener('url', event => listener(event.url));
     return () => subscription.remove();
   },
-  openWebsite: url => Linking.openURL(url),
+  openExternalUrl: url => Linking.openURL(url),
   openSettings: () => Linking.openSettings(),
 };

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import type Animated from 'react-native-reanimated';
+import { AccessibilityInfo, StyleSheet, type ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { Card } from '../../../components/Card';
@@ -13,7 +12,7 @@ import { EntryRow } from './EntryRow';
 interface EntryListProps {
   entries: LauncherEntry[];
   /** The enclosing scroll view, which scrolls when a row is dragged to its edge. */
-  scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollRef: AnimatedRef<ScrollView>;
   onTest(entry: LauncherEntry): void;
   onMenu(entryId: string): void;
 }

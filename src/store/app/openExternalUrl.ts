@@ -3,12 +3,12 @@ import type { AppThunk } from '../types';
 import { toastRequested } from './slice';
 
 /** Opens a website, an email address or a phone number outside the app. */
-export function openExternalLink(url: string): AppThunk<Promise<void>> {
+export function openExternalUrl(url: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     try {
-      await services.systemLinks.openWebsite(url);
+      await services.systemLinks.openExternalUrl(url);
     } catch (error) {
-      services.eventLog.write('openExternalLinkFailed', getErrorCode(error));
+      services.eventLog.write('openExternalUrlFailed', getErrorCode(error));
       dispatch(toastRequested('That link didn’t open.'));
     }
   };
