@@ -1,4 +1,5 @@
 import type { BlockSelection, Selection } from '../types/screenTime';
+import { MINUTE_MS } from './time';
 
 export const RULE_NAME_MAX_LENGTH = 30;
 export const FOCUS_LABEL_MAX_LENGTH = 40;
@@ -6,6 +7,8 @@ export const FOCUS_LABEL_MAX_LENGTH = 40;
 export const LIMIT_MINUTES = { min: 1, max: 720 };
 export const FOCUS_MINUTES = { min: 5, max: 180 };
 export const BORROW_MINUTES = { min: 1, max: 15 };
+/** One minute more than the longest grant. ComputeShieldSet.swift has the same value. */
+export const BORROW_WINDOW_MS = (BORROW_MINUTES.max + 1) * MINUTE_MS;
 export const BORROW_DAILY_COUNT = { min: 0, max: 10 };
 export const BORROW_COOLDOWN_MINUTES = { min: 0, max: 120 };
 /** Two full days, so that today's grants are all in memory after a change of time zone. */

@@ -158,6 +158,12 @@ const EXCEPTION_SCENARIOS = [
     ['2027-01-11T23:01:59.999Z', { ...YOUTUBE, ...SOCIAL, exceptionTokens: ['app:Instagram'] }],
     ['2027-01-11T23:02Z', { ...BOTH_APPS, ...SOCIAL }],
   ),
+  defineScenario(
+    'a grant does not apply more than 16 minutes before its end',
+    { ...NIGHT, grant: GRANT },
+    ['2027-01-11T22:45:59.999Z', INSTAGRAM],
+    ['2027-01-11T22:46Z', NONE],
+  ),
   defineScenario('Focus overrides a grant', { ...NIGHT, focus: FOCUS, grant: GRANT }, [
     '2027-01-11T23:01Z',
     BOTH_APPS,

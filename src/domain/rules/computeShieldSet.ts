@@ -1,3 +1,4 @@
+import { BORROW_WINDOW_MS } from '../../constants/protection';
 import type {
   ActiveGrant,
   BlockSelection,
@@ -29,6 +30,11 @@ export function isLimitReached(
         threshold.thresholdMinutes >= limit.minutes,
     )
   );
+}
+
+/** A grant that ends later than any can was made before the clock was set back. */
+function isGrantInForce({ endsAt }: ActiveGrant, now: number): boolean {
+  return now < endsAt && endsAt - now <= BORROW_WINDOW_MS;
 }
 
 function sortUnique(tokens: string[]): string[] {
@@ -70,6 +76,7 @@ export function computeShieldSet(
     ...(focus ? [focus.selection] : []),
   ];
   // Focus overrides a grant, so an interruption between writing the two files leaves no app open.
-  const borrowedTokens = activeGrant && now < activeGrant.endsAt && !focus ? [activeGrant.appToken] : [];
+  const borrowedTokens =
+    activeGrant && isGrantInForce(activeGrant, now) && !focus ? [activeGrant.appToken] : [];
   return uniteSelections(selections, [...policy.alwaysAvailableTokens, ...borrowedTokens]);
 }

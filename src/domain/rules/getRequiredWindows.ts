@@ -1,3 +1,4 @@
+import { BORROW_WINDOW_MS, FOCUS_MINUTES } from '../../constants/protection';
 import { DAY_MS, MINUTE_MS } from '../../constants/time';
 import type {
   ActiveGrant,
@@ -11,7 +12,7 @@ import { isPolicyEnforced } from './computeShieldSet';
 
 // DeviceActivity rejects intervals under 15 minutes, so a timer's window starts one minute before the
 // longest possible timer would. The start then depends only on the end, which keeps the name stable.
-const TIMER_WINDOW_DURATIONS_MS = { borrow: 16 * MINUTE_MS, focus: 181 * MINUTE_MS };
+const TIMER_WINDOW_DURATIONS_MS = { borrow: BORROW_WINDOW_MS, focus: (FOCUS_MINUTES.max + 1) * MINUTE_MS };
 const BACKUP_DELAY_MS = MINUTE_MS;
 const THRESHOLD_PERCENTAGES = [50, 80, 100];
 const HASH_MULTIPLIER = 131;

@@ -109,6 +109,18 @@ describe('expiry', () => {
     expect(app.isShielded('Instagram')).toBe(true);
   });
 
+  test('a grant made under a clock set ahead opens nothing once it is back, with the app closed', async () => {
+    const app = await startTestApp([activeProtection, eveningBlock]);
+    app.services.clock.setTime(parseTime('02-10 23:00'));
+    await app.dispatch(startBorrow({ appToken: 'app:Instagram', minutes: 5 }));
+    await app.close();
+
+    app.services.clock.setTime(parseTime('12:05'));
+    app.advanceTo('01-21 23:00');
+
+    expect(app.isShielded('Instagram')).toBe(true);
+  });
+
   test('setting the clock back does not revive an expired grant', async () => {
     const app = await startTestApp([...BLOCKING_EVENING, runningBorrow]);
     app.advanceMinutes(30);
