@@ -8,6 +8,7 @@ import type {
   TimeBlockDraft,
 } from '../../types/rules';
 import type { Selection } from '../../types/screenTime';
+import { toStorableText } from '../../utils/toStorableText';
 import { hasTokens } from './selections';
 
 const DEFAULT_LIMIT_NAME = 'Daily limit';
@@ -53,7 +54,7 @@ export function applyTimeBlock(records: ProtectionRecords, draft: TimeBlockDraft
   const previous = findRule(records.timeBlocks, draft.id);
   const timeBlocks = upsertRule(records.timeBlocks, {
     id: draft.id,
-    name: draft.name.trim(),
+    name: toStorableText(draft.name),
     days: [...draft.days].sort(),
     startMinute: draft.startMinute,
     endMinute: draft.endMinute,
@@ -68,7 +69,7 @@ export function applyDailyLimit(records: ProtectionRecords, draft: DailyLimitDra
   const selection = normalizeTokens(records, draft.selection);
   const dailyLimits = upsertRule(records.dailyLimits, {
     id: draft.id,
-    name: draft.name.trim() || DEFAULT_LIMIT_NAME,
+    name: toStorableText(draft.name) || DEFAULT_LIMIT_NAME,
     minutes: draft.minutes,
     selection,
     selectionRevision: (previous?.selectionRevision ?? 0) + Number(!isEqual(selection, previous?.selection)),

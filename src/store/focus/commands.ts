@@ -6,6 +6,7 @@ import { applyFocusScope, type FocusScopeDraft } from '../../domain/rules/editRe
 import { getTimerEnd } from '../../domain/rules/getTimerEnd';
 import type { FocusSession } from '../../types/focus';
 import { getLocalDate } from '../../utils/localTime';
+import { toStorableText } from '../../utils/toStorableText';
 import { defineCommand, DONE } from '../defineCommand';
 import { commitChange } from '../rules/applyProtection';
 import { commitEdit, findInputRefusal } from '../rules/commitEdit';
@@ -29,7 +30,7 @@ export const startFocus = defineCommand('startFocus', async (context, request: F
   await commitChange(context, (state, now) => ({
     latestSession: {
       id: generateId(),
-      label: request.label?.trim() || null,
+      label: toStorableText(request.label ?? '') || null,
       plannedMinutes: request.minutes,
       state: 'running',
       blocking: getFocusMode(state, now) === 'blocking',

@@ -8,9 +8,11 @@ import {
   runningBorrow,
   runningFocus,
 } from '../../../dev/scenarios/protection';
+import { createBlockDraft, createLimitDraft } from '../../../test/protection/drafts';
 import { startTestApp, type TestApp } from '../../../test/protection/TestApp';
+import { startFocus } from '../focus/commands';
 import { selectIsPlanActive } from '../plan/selectors';
-import { setRuleEnabled } from './commands';
+import { saveDailyLimit, saveTimeBlock, setRuleEnabled } from './commands';
 import { selectProtectionState, selectTimeBlocks } from './selectors';
 
 const BUSY_EVENING = [
@@ -73,4 +75,17 @@ test('a launch waits for neither the App Store nor Screen Time', async () => {
   await app.open();
 
   expect([selectIsPlanActive(app.state), selectTimeBlocks(app.state).length]).toEqual([true, 1]);
+});
+
+test('names and labels with a NUL character survive a restart', async () => {
+  const app = await startTestApp();
+  await app.dispatch(saveTimeBlock(createBlockDraft({ name: 'A\0B' })));
+  await app.dispatch(saveDailyLimit(createLimitDraft({ name: 'A\0B' })));
+  await app.dispatch(startFocus({ minutes: 5, label: 'A\0B' }));
+
+  await app.restart();
+
+  const { rules, focus } = app.state;
+  const storedTexts = [rules.timeBlocks[0].name, rules.dailyLimits[0].name, focus.latestSession.label];
+  expect(storedTexts).toEqual(Array(3).fill('A\uFFFDB'));
 });
