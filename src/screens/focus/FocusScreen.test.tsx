@@ -80,6 +80,15 @@ test('the second tap of a double tap does not pause the new session', async () =
   expect(readSessions(services)).toEqual([{ state: 'running', blocking: 0 }]);
 });
 
+test('the second tap of a double tap does not offer to end the new session', async () => {
+  await openFocus();
+
+  await press('Start Focus');
+  await press('End');
+
+  expect(screen.queryByText('End Focus early?')).not.toBeOnTheScreen();
+});
+
 test('a running session keeps counting while the app is closed', async () => {
   const services = await openFocus([runningFocus]);
   await closeApp(services);
@@ -127,6 +136,7 @@ test('pausing lifts the shields', async () => {
 
 test('ending asks first, then cancels the session', async () => {
   const services = await openFocus(BLOCKING_SCENARIOS);
+  await advanceClock(services, 1);
 
   await press('End');
   await press('End Focus');

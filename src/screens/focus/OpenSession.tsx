@@ -44,10 +44,10 @@ export function OpenSession({ session, isBlocking }: OpenSessionProps): ReactEle
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const isPaused = session.state === 'paused';
 
-  const handleTogglePause = () => {
-    // This button replaces Start, so it would receive the second tap of a double tap.
+  // These buttons replace Start, so they would receive the second tap of a double tap.
+  const ignoreSecondTap = (onPress: () => void) => () => {
     if (Math.abs(clock.now() - session.startedAt) > DOUBLE_TAP_MS) {
-      dispatch(isPaused ? resumeFocus() : pauseFocus());
+      onPress();
     }
   };
 
@@ -56,11 +56,11 @@ export function OpenSession({ session, isBlocking }: OpenSessionProps): ReactEle
       header={<ScreenHeader dismissKind="collapse" />}
       footer={
         <ButtonRow>
-          <Button label="End" variant="neutral" onPress={() => setIsConfirmingEnd(true)} />
+          <Button label="End" variant="neutral" onPress={ignoreSecondTap(() => setIsConfirmingEnd(true))} />
           <Button
             label={isPaused ? 'Resume' : 'Pause'}
             icon={isPaused ? Play : Pause}
-            onPress={handleTogglePause}
+            onPress={ignoreSecondTap(() => dispatch(isPaused ? resumeFocus() : pauseFocus()))}
           />
         </ButtonRow>
       }
