@@ -15,6 +15,11 @@ test('offer and its outcomes', async ({ app }) => {
     await app.press(/^Subscribe for/);
     await capture(app, `plan-${purchaseOutcome}`);
   }
+  for (const restoreOutcome of ['cancelled', 'failure'] as const) {
+    await setStoreOptions(app, { restoreOutcome });
+    await app.press('Restore');
+    await capture(app, `plan-restore-${restoreOutcome}`);
+  }
   await setStoreOptions(app, { restoreOutcome: 'found' });
   await app.press('Restore');
   await capture(app, 'plan-restored');

@@ -1,6 +1,4 @@
-import { useRef } from 'react';
-import { toastRequested } from '../store/app/slice';
-import { pickApps } from '../store/rules/permission';
+import { pickApps } from '../store/rules/pickApps';
 import type { Selection } from '../types/screenTime';
 import { useAppNavigation } from './useAppNavigation';
 import { useAppDispatch } from './useAppStore';
@@ -9,24 +7,16 @@ type OpenPicker = (initialSelection: Selection, title: string) => Promise<Select
 
 /**
  * Returns a function that presents the system picker, or the Permission screen when permission is missing.
- * It resolves null when nothing was picked, and for a second call while the picker is open.
+ * It resolves null when nothing was picked.
  */
 export function useAppPicker(): OpenPicker {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const isPickerOpen = useRef(false);
 
   return async (initialSelection, title) => {
-    if (isPickerOpen.current) {
-      return null;
-    }
-    isPickerOpen.current = true;
     const result = await dispatch(pickApps(initialSelection, title));
-    isPickerOpen.current = false;
     if (result.status === 'needsPermission') {
-      navigation.navigate('Permission', { isForPicker: true });
-    } else if (result.status === 'failed') {
-      dispatch(toastRequested('The list of apps didn’t open. Try again in a moment.'));
+      navigation.navigate('Permission', { returnsOnApproval: true });
     }
     return result.status === 'picked' ? result.selection : null;
   };

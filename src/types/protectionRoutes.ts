@@ -5,8 +5,8 @@ export type ProtectionRouteParams = {
   TimeBlockEditor: { timeBlockId?: string; pickedSelection?: Selection } | undefined;
   DailyLimitEditor: { dailyLimitId?: string; pickedSelection?: Selection } | undefined;
   AlwaysAvailable: undefined;
-  /** `isForPicker` returns to the previous screen after approval, instead of continuing the setup. */
-  Permission: { isForPicker: boolean } | undefined;
+  /** `returnsOnApproval` returns to the previous screen after approval, instead of continuing the setup. */
+  Permission: { returnsOnApproval: boolean } | undefined;
   Plan: undefined;
   ChooseApps: undefined;
   SetupResult: undefined;

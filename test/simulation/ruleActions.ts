@@ -10,7 +10,7 @@ import {
   setMasterEnabled,
   setRuleEnabled,
 } from '../../src/store/rules/commands';
-import { pickApps } from '../../src/store/rules/permission';
+import { pickApps } from '../../src/store/rules/pickApps';
 import { CATEGORY_TOKENS_BY_APP } from '../fakes/screenTime/fakeTokens';
 import { createBlockDraft, createLimitDraft } from '../protection/drafts';
 import { defineAction } from './defineAction';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
-import { WEEKDAY_NAMES } from '../../domain/insights/calendar';
+import { WEEKDAY_NAMES } from '../../constants/weekdays';
 import { formatMinutesInWords } from '../../utils/formatTime';
 import { AppText } from '../AppText';
 import { CHART_MAX_SCALE, Figure } from './Figure';

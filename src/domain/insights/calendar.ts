@@ -1,9 +1,6 @@
-import { DAY_MS } from '../../constants/time';
+import { DAY_MS, DAYS_PER_WEEK } from '../../constants/time';
 import type { LocalDate } from '../../types/time';
 import { addLocalDays, getWeekday } from '../../utils/localTime';
-
-export const DAYS_PER_WEEK = 7;
-export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 /** Both dates are inclusive. */
 export interface DateRange {

@@ -11,7 +11,7 @@ interface BlockOccurrence {
 }
 
 /** An end at or before the start belongs to the next day, so equal minutes mean 24 hours. */
-function endsOnNextDay({ startMinute, endMinute }: BlockWindow): boolean {
+export function endsOnNextDay({ startMinute, endMinute }: BlockWindow): boolean {
   return endMinute <= startMinute;
 }
 

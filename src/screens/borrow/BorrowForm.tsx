@@ -26,7 +26,6 @@ import { BorrowableApps } from './BorrowableApps';
 const PICK_MESSAGES: Partial<Record<BorrowPickResult['status'], string>> = {
   notOneApp: 'Choose just one app, not several or a category.',
   alwaysAvailable: 'That app is always available, so there’s no need to borrow it.',
-  failed: 'The app list didn’t open. Try again.',
 };
 
 interface BorrowFormProps {
@@ -43,7 +42,8 @@ export function BorrowForm({ header, remainingCount, canPickAnotherApp }: Borrow
   const apps = useClockSelector(selectBorrowableApps, isEqual);
   const [chosenToken, setChosenToken] = useState<string | null>(null);
   const [chosenMinutes, setChosenMinutes] = useState<number | null>(null);
-  const [isPausing, setIsPausing] = useState(false);
+  // Fixed when the pause begins, because the list can change before it ends.
+  const [pendingToken, setPendingToken] = useState<string | null>(null);
   const minutes = chosenMinutes ?? settings.minutes;
   const endTime = useClockSelector((_state, now) => formatTime(now + minutes * MINUTE_MS));
   const selectedApp = apps.find(app => app.appToken === chosenToken) ?? apps[0];
@@ -58,19 +58,22 @@ export function BorrowForm({ header, remainingCount, canPickAnotherApp }: Borrow
     }
   };
 
-  const handleStart = async () => {
-    if (selectedApp) {
-      await dispatch(startBorrow({ appToken: selectedApp.appToken, minutes }));
+  const handleStart = async (appToken: string) => {
+    const { status } = await dispatch(startBorrow({ appToken, minutes }));
+    if (status === 'appNotBlocked') {
+      dispatch(toastRequested('That app isn’t blocked any more, so there’s no need to borrow it.'));
     }
-    setIsPausing(false);
+    setPendingToken(null);
   };
 
-  if (isPausing) {
+  const handleBorrow = settings.launchDelaySeconds > 0 ? setPendingToken : handleStart;
+
+  if (pendingToken) {
     return (
       <LaunchPause
         subjectName="this app"
         delaySeconds={settings.launchDelaySeconds}
-        onContinue={handleStart}
+        onContinue={() => handleStart(pendingToken)}
         onBackOut={navigation.goBack}
       />
     );
@@ -84,7 +87,7 @@ export function BorrowForm({ header, remainingCount, canPickAnotherApp }: Borrow
           <Button
             label={`Borrow for ${formatMinutesInWords(minutes)}`}
             disabled={!selectedApp}
-            onPress={settings.launchDelaySeconds > 0 ? () => setIsPausing(true) : handleStart}
+            onPress={() => selectedApp && handleBorrow(selectedApp.appToken)}
           />
           <AppText variant="caption" align="center" maxScale={1.3}>
             {selectedApp ? `It blocks again by itself at ${endTime}.` : 'Choose an app first.'}

@@ -11,7 +11,8 @@ import {
   runningFocus,
   workBlock,
 } from '../../../dev/scenarios/protection';
-import { createSelection } from '../../../test/protection/drafts';
+import { createBlockDraft, createBlockSelection, createSelection } from '../../../test/protection/drafts';
+import { pressTwice } from '../../../test/protection/rulesSteps';
 import {
   advanceClock,
   applyChange,
@@ -23,6 +24,7 @@ import {
   setSlider,
 } from '../../../test/renderApp';
 import { MINUTE_MS } from '../../constants/time';
+import { saveTimeBlock } from '../../store/rules/commands';
 
 const BLOCKED_EVENING = [activeProtection, eveningBlock, lateEvening];
 
@@ -30,6 +32,12 @@ async function openBorrow(scenarios = BLOCKED_EVENING) {
   const services = await renderApp({ scenarios: [onboarded, ...scenarios] });
   await press('Borrow');
   return services;
+}
+
+function addBlock(values) {
+  return async store => {
+    await store.dispatch(saveTimeBlock(createBlockDraft(values)));
+  };
 }
 
 async function borrowForTwoMinutes() {
@@ -197,4 +205,50 @@ test('backing out of the pause is recorded and uses no Borrow', async () => {
     { backed_out: 1 },
   ]);
   expect(screen.getByText('3 of 3 left today')).toBeOnTheScreen();
+});
+
+test('an app whose block ends during the pause is not replaced by another', async () => {
+  const selection = createBlockSelection('app:YouTube');
+  const lunchBlock = addBlock({ id: 'lunch', startMinute: 11 * 60, endMinute: 12 * 60 + 1, selection });
+  const services = await openBorrow([activeProtection, lunchBlock, workBlock]);
+  await turnPauseOn();
+  await press('Borrow for 5 minutes');
+
+  await advanceClock(services, 1);
+  await press('Continue');
+
+  expect(services.screenTime.getGrant()).toBeNull();
+  expect(screen.getByText(/isn’t blocked any more/)).toBeOnTheScreen();
+});
+
+test('names the day on which a block ends more than a day ahead', async () => {
+  await openBorrow([activeProtection, addBlock({ days: [3, 4], startMinute: 540, endMinute: 540 })]);
+
+  expect(screen.getByText('Evening · until Fri 09:00')).toBeOnTheScreen();
+});
+
+test('a double tap on Another app presents one picker', async () => {
+  const { screenTime } = await openBorrow([activeProtection, workBlock]);
+  const pickSelection = jest.spyOn(screenTime, 'pickSelection');
+
+  await pressTwice('Another app');
+
+  expect(pickSelection).toHaveBeenCalledTimes(1);
+});
+
+test('says so when the picker fails to open', async () => {
+  const { screenTime } = await openBorrow([activeProtection, workBlock]);
+  screenTime.rejectNextCall('pickSelection');
+
+  await press('Another app');
+
+  expect(screen.getByText(/The list of apps didn’t open/)).toBeOnTheScreen();
+});
+
+test('the settings show a locked change delay before any edit', async () => {
+  await openBorrow([...BLOCKED_EVENING, changeDelay]);
+
+  await press('Settings');
+
+  expect(screen.getByText('Changes are locked')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { LaunchDelayRow } from '../../components/LaunchDelayRow';
 import { ListCard } from '../../components/ListCard';
+import { UnlockCard } from '../../components/rules/UnlockCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
@@ -35,6 +36,7 @@ export function BorrowSettingsScreen(): ReactElement {
       header={<ScreenHeader title="Borrow settings" />}
       footer={<Button label="Save" disabled={!hasChanges} onPress={handleSave} />}
     >
+      <UnlockCard />
       <Section title="Usual length">
         <SliderCard
           label="Usual length"

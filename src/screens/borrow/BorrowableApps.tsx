@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
 import type { BorrowableApp } from '../../domain/borrow/borrowAvailability';
-import { useFormatTime } from '../../hooks/useFormatTime';
+import { useServices } from '../../hooks/useServices';
+import { formatEndTime } from '../../utils/formatEndTime';
 import { BorrowableAppRow } from './BorrowableAppRow';
 
 interface BorrowableAppsProps {
@@ -13,20 +14,24 @@ interface BorrowableAppsProps {
 
 /** The blocked apps, grouped under the rule that blocks them. */
 export function BorrowableApps({ apps, selectedToken, onSelect }: BorrowableAppsProps): ReactElement[] {
-  const formatTime = useFormatTime();
+  const { clock } = useServices();
 
   const describeRule = ({ name, source, endsAt }: BorrowableApp) => {
     if (source === 'dailyLimit') {
       return `${name} · limit reached`;
     }
-    return endsAt === null ? `${name} · all week` : `${name} · until ${formatTime(endsAt)}`;
+    return endsAt === null
+      ? `${name} · all week`
+      : `${name} · until ${formatEndTime(endsAt, clock.now(), clock.getTimeZone(), clock.uses24HourClock())}`;
   };
 
-  return [...new Set(apps.map(describeRule))].map(ruleText => (
+  const ruleTexts = apps.map(describeRule);
+
+  return [...new Set(ruleTexts)].map(ruleText => (
     <Section key={ruleText} title={ruleText}>
       <ListCard>
         {apps
-          .filter(app => describeRule(app) === ruleText)
+          .filter((_app, index) => ruleTexts[index] === ruleText)
           .map(app => (
             <BorrowableAppRow
               key={app.appToken}

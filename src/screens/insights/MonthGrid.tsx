@@ -2,13 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { COLORS, RADII, SIZES } from '../../constants/theme';
-import {
-  buildMonthGrid,
-  DAYS_PER_WEEK,
-  findRuns,
-  WEEKDAY_NAMES,
-  type Run,
-} from '../../domain/insights/calendar';
+import { DAYS_PER_WEEK } from '../../constants/time';
+import { WEEKDAY_NAMES } from '../../constants/weekdays';
+import { buildMonthGrid, findRuns, type Run } from '../../domain/insights/calendar';
 import type { CalmDay } from '../../types/insights';
 import type { LocalDate } from '../../types/time';
 import { CalendarDay, CAPSULE_HEIGHT, type DayState } from './CalendarDay';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { FieldError } from '../../components/FieldError';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
@@ -41,11 +42,7 @@ export function MoodField({ value, error, onChange }: MoodFieldProps): ReactElem
           );
         })}
       </View>
-      {error ? (
-        <AppText variant="caption" role="alert" color={COLORS.errorText}>
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
     </Section>
   );
 }

@@ -28,7 +28,7 @@ export function ScreenTimeCard({ weekStart }: ScreenTimeCardProps): ReactElement
           icon={ChartNoAxesColumn}
           title="See your screen time"
           subtitle="Allow Screen Time to chart it here. It’s free, and stays on your iPhone."
-          onPress={() => navigation.navigate('Permission', { isForPicker: true })}
+          onPress={() => navigation.navigate('Permission', { returnsOnApproval: true })}
         />
       </ListCard>
     );

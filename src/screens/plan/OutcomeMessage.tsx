@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RADII, SPACING, TONES } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const MESSAGES = {
   pending: { tone: 'information', text: 'Waiting for approval. The plan then starts by itself.' },
@@ -27,9 +28,7 @@ interface OutcomeMessageProps {
 export function OutcomeMessage({ outcome }: OutcomeMessageProps): ReactElement {
   const { tone, text } = MESSAGES[outcome];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
 
   return (
     <View style={[styles.message, { backgroundColor: TONES[tone].fill }]}>

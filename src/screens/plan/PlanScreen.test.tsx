@@ -8,7 +8,8 @@ import {
   lateEvening,
 } from '../../../dev/scenarios/protection';
 import { pressTwice, renderRules } from '../../../test/protection/rulesSteps';
-import { applyChange, press } from '../../../test/renderApp';
+import { advanceClock, applyChange, press } from '../../../test/renderApp';
+import { MINUTE_MS } from '../../constants/time';
 
 const SUBSCRIBE = /^Subscribe for/;
 
@@ -119,6 +120,17 @@ test('a plan cancelled through Manage subscription shows its end date', async ()
   await press('Manage subscription');
 
   expect(screen.getByText('It ends on 20 January 2028 and won’t renew.')).toBeOnTheScreen();
+});
+
+test('a renewal that is overdue says that the App Store has not confirmed it', async () => {
+  const services = await renderPlan();
+  const { plan, clock } = services;
+  await applyChange(() => plan.setSubscription({ expiresAt: clock.now() + MINUTE_MS, willRenew: true }));
+  jest.spyOn(plan, 'currentEntitlement').mockReturnValue(new Promise(() => undefined));
+
+  await advanceClock(services, 2);
+
+  expect(screen.getByText(/^It was due to renew on 20 January 2027/)).toBeOnTheScreen();
 });
 
 test('an expired plan says when it ended, and buying again restarts the kept rules', async () => {

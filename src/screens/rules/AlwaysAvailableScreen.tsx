@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
+import { UnlockCard } from '../../components/rules/UnlockCard';
 import { useAlwaysAvailablePicker } from '../../components/rules/useAlwaysAvailablePicker';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -14,7 +15,6 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { selectRulesSettings } from '../../store/rules/selectors';
 import { formatCount } from '../../utils/formatCount';
-import { UnlockCard } from './changeDelay/UnlockCard';
 
 export function AlwaysAvailableScreen(): ReactElement {
   const { TokenLabel } = useServices().views;

@@ -161,3 +161,24 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screenTime.getPolicy()?.alwaysAvailableTokens).toEqual([]);
 });
+
+test('the help says what to do about an app that stays blocked', async () => {
+  await renderRules(activeProtection, workBlock);
+
+  await press('If blocking goes wrong');
+
+  expect(screen.getByText(/choose its apps again/)).toBeOnTheScreen();
+  expect(screen.getByText(/Turn All rules off and on/)).toBeOnTheScreen();
+  expect(screen.getByText(/turn Quietline off in Settings/)).toBeOnTheScreen();
+});
+
+test('a token that iOS has changed is replaced by choosing the apps again in the editor', async () => {
+  const { screenTime } = await renderRules(activeProtection, eveningBlock, lateEvening);
+  screenTime.setNextPickerResult(createSelection('app:Instagram2'));
+
+  await press('Evening');
+  await press('2 apps');
+  await press('Save time block');
+
+  expect(screenTime.getShieldSet().applicationTokens).toEqual(['app:Instagram2']);
+});

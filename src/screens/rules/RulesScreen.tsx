@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
 import { PageTitle } from '../../components/PageTitle';
+import { UnlockRow } from '../../components/rules/UnlockRow';
+import { useUnlockPhase } from '../../components/rules/useUnlockPhase';
 import { Section } from '../../components/Section';
 import { TabScreen } from '../../components/TabScreen';
 import { ToggleRow } from '../../components/ToggleRow';
@@ -17,8 +19,6 @@ import {
   selectRulesSettings,
   selectTimeBlocks,
 } from '../../store/rules/selectors';
-import { UnlockRow } from './changeDelay/UnlockRow';
-import { useUnlockPhase } from './changeDelay/useUnlockPhase';
 import { AddRuleButton } from './list/AddRuleButton';
 import { ProtectionBanner } from './list/ProtectionBanner';
 import { ProtectionOptions } from './list/ProtectionOptions';

@@ -1,19 +1,16 @@
+import { DAYS_PER_WEEK } from '../../constants/time';
+import { WEEKDAY_NAMES } from '../../constants/weekdays';
+
 /** In display order. `day` is the stored value, where 0 is Sunday. */
-export const WEEKDAYS = [
-  { day: 1, name: 'Monday' },
-  { day: 2, name: 'Tuesday' },
-  { day: 3, name: 'Wednesday' },
-  { day: 4, name: 'Thursday' },
-  { day: 5, name: 'Friday' },
-  { day: 6, name: 'Saturday' },
-  { day: 0, name: 'Sunday' },
-];
+export const WEEKDAYS = WEEKDAY_NAMES.map((name, index) => ({ day: (index + 1) % DAYS_PER_WEEK, name }));
 
 const MIN_RANGE_LENGTH = 3;
 
 /** The names of `days`. Consecutive days stay in sequence when they continue from Sunday into Monday. */
 function getDayNames(days: number[]): { names: string[]; isRange: boolean } {
-  const runStarts = WEEKDAYS.filter(({ day }) => days.includes(day) && !days.includes((day + 6) % 7));
+  const runStarts = WEEKDAYS.filter(
+    ({ day }) => days.includes(day) && !days.includes((day + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK),
+  );
   const isSingleRun = runStarts.length === 1;
   const startIndex = isSingleRun ? WEEKDAYS.findIndex(weekday => weekday === runStarts[0]) : 0;
   const names = [...WEEKDAYS.slice(startIndex), ...WEEKDAYS.slice(0, startIndex)]

@@ -9,7 +9,7 @@ import { defineCommand, DONE } from '../defineCommand';
 import { commitChange } from '../rules/applyProtection';
 import { findInputRefusal } from '../rules/commitEdit';
 import { defineGuardedCommand } from '../rules/defineGuardedCommand';
-import { pickApps, type PickResult } from '../rules/permission';
+import { pickApps, type PickResult } from '../rules/pickApps';
 import { saveRecords } from '../rules/saveRecords';
 import { selectRulesSettings } from '../rules/selectors';
 import type { AppThunk } from '../types';

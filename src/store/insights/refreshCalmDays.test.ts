@@ -20,7 +20,7 @@ import { selectBestStreak, selectCurrentStreak } from './selectors';
 let services: FakeServices;
 let app: RunningApp;
 
-async function launchApp() {
+async function startStore() {
   app = await startApp(services, () => undefined);
   await flushTasks();
 }
@@ -32,7 +32,7 @@ async function runScenario(scenario: Scenario) {
 
 async function setUpApp(startTime: string, scenarios: Scenario[] = []) {
   services = createFakeServices({ startTime });
-  await launchApp();
+  await startStore();
   for (const scenario of [onboarded, ...scenarios]) {
     await runScenario(scenario);
   }
@@ -42,7 +42,7 @@ async function relaunchAfter(change: () => void) {
   await app.stop();
   services.screenTime.restartProcess();
   change();
-  await launchApp();
+  await startStore();
 }
 
 const relaunchAfterDays = (dayCount: number) =>

@@ -14,7 +14,8 @@ import { SECOND_MS } from '../../constants/time';
 import type { SelectionTarget } from '../../types/rules';
 import { saveSelection, saveTimeBlock, setRuleEnabled } from './commands';
 import { AUTH_SETTLING_MS } from './lifecycle';
-import { pickApps, requestPermission } from './permission';
+import { requestPermission } from './permission';
+import { pickApps } from './pickApps';
 import {
   selectMissingSelections,
   selectPermissionStatus,

@@ -1,6 +1,5 @@
 import { applyApproval, applyAuthLoss } from '../../domain/rules/authorization';
-import { UNAUTHORIZED_ERROR_CODE } from '../../services/ScreenTimeService';
-import type { ScreenTimeAuthStatus, Selection } from '../../types/screenTime';
+import type { ScreenTimeAuthStatus } from '../../types/screenTime';
 import { getErrorCode } from '../../utils/getErrorCode';
 import { defineCommand, DONE } from '../defineCommand';
 import type { AppThunk } from '../types';
@@ -12,19 +11,19 @@ import { applyWithRegistration } from './synchronizeProtection';
 
 type PermissionResult = { status: ScreenTimeAuthStatus | 'busy' | 'failed' };
 
-export type PickResult =
-  { status: 'picked'; selection: Selection } | { status: 'cancelled' | 'needsPermission' | 'failed' };
-
-const saveAuthResponse = defineCommand('saveAuthResponse', async (context, status: 'approved' | 'denied') => {
-  const installationId = await context.services.screenTime.getInstallationId();
-  await saveRecords(context, (state, now) =>
-    status === 'approved'
-      ? applyApproval(state, installationId)
-      : applyAuthLoss(state, 'permissionRevoked', now),
-  );
-  await runSyncSteps(context, [applyWithRegistration]);
-  return { status };
-});
+export const saveAuthResponse = defineCommand(
+  'saveAuthResponse',
+  async (context, status: 'approved' | 'denied') => {
+    const installationId = await context.services.screenTime.getInstallationId();
+    await saveRecords(context, (state, now) =>
+      status === 'approved'
+        ? applyApproval(state, installationId)
+        : applyAuthLoss(state, 'permissionRevoked', now),
+    );
+    await runSyncSteps(context, [applyWithRegistration]);
+    return { status };
+  },
+);
 
 const registerWindowsAgain = defineCommand(
   'registerWindowsAgain',
@@ -78,27 +77,6 @@ export function confirmPermission(): AppThunk<Promise<void>> {
       }
     } catch (error) {
       services.eventLog.write('confirmPermissionFailed', getErrorCode(error));
-    }
-  };
-}
-
-/** Presents the system picker and saves nothing. */
-export function pickApps(initialSelection: Selection, title: string): AppThunk<Promise<PickResult>> {
-  return async (dispatch, getState, { services }) => {
-    if (selectPermissionStatus(getState()) !== 'approved') {
-      return { status: 'needsPermission' };
-    }
-    const { applicationTokens, categoryTokens } = initialSelection;
-    try {
-      const selection = await services.screenTime.pickSelection({ applicationTokens, categoryTokens }, title);
-      return selection ? { status: 'picked', selection } : { status: 'cancelled' };
-    } catch (error) {
-      services.eventLog.write('pickAppsFailed', getErrorCode(error));
-      if (getErrorCode(error) !== UNAUTHORIZED_ERROR_CODE) {
-        return { status: 'failed' };
-      }
-      await dispatch(saveAuthResponse('denied'));
-      return { status: 'needsPermission' };
     }
   };
 }

@@ -10,6 +10,7 @@ export const rulesSlice = createSlice({
     dailyLimits: DEFAULT_RECORDS.dailyLimits,
     reachedThresholds: DEFAULT_RECORDS.reachedThresholds,
     isRequestingAuth: false,
+    isPickerOpen: false,
     /** Screen Time and SQLite may differ until a retry succeeds. */
     isSyncFailing: false,
   },
@@ -19,6 +20,12 @@ export const rulesSlice = createSlice({
     },
     authRequestEnded(state) {
       state.isRequestingAuth = false;
+    },
+    pickerOpened(state) {
+      state.isPickerOpen = true;
+    },
+    pickerClosed(state) {
+      state.isPickerOpen = false;
     },
     syncEnded(state, action: PayloadAction<{ hasFailed: boolean }>) {
       state.isSyncFailing = action.payload.hasFailed;
@@ -33,4 +40,5 @@ export const rulesSlice = createSlice({
     }),
 });
 
-export const { authRequestStarted, authRequestEnded, syncEnded } = rulesSlice.actions;
+export const { authRequestStarted, authRequestEnded, pickerOpened, pickerClosed, syncEnded } =
+  rulesSlice.actions;

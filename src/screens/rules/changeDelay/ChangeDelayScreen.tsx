@@ -7,6 +7,7 @@ import { CheckMark } from '../../../components/CheckMark';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
+import { UnlockCard } from '../../../components/rules/UnlockCard';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
@@ -19,7 +20,6 @@ import { setUnlockDelay, type UnlockDelayMinutes } from '../../../store/rules/ch
 import { selectRulesSettings } from '../../../store/rules/selectors';
 import { formatMinutesInWords } from '../../../utils/formatTime';
 import { ChangeDelayFacts } from './ChangeDelayFacts';
-import { UnlockCard } from './UnlockCard';
 
 export function ChangeDelayScreen({ navigation }: ScreenProps<'ChangeDelay'>): ReactElement {
   const dispatchGuarded = useGuardedCommand();

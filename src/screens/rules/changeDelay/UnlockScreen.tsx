@@ -5,6 +5,8 @@ import { Button } from '../../../components/Button';
 import { CountdownLayout } from '../../../components/CountdownLayout';
 import { CountdownRing } from '../../../components/CountdownRing';
 import { EmptyState } from '../../../components/EmptyState';
+import { useFormatUpcomingTime } from '../../../components/rules/useFormatUpcomingTime';
+import { useUnlockPhase } from '../../../components/rules/useUnlockPhase';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { UNLOCK_DURATION_MINUTES } from '../../../constants/protection';
@@ -14,8 +16,6 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { cancelUnlock, requestUnlock } from '../../../store/rules/changeDelay';
 import { selectRulesSettings } from '../../../store/rules/selectors';
 import { formatMinutesInWords } from '../../../utils/formatTime';
-import { useFormatUpcomingTime } from './useFormatUpcomingTime';
-import { useUnlockPhase } from './useUnlockPhase';
 
 export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>): ReactElement {
   const dispatch = useAppDispatch();

@@ -136,3 +136,12 @@ test('the delay ends with the plan', async () => {
 
   expect(screen.getByRole('switch', { name: 'Deep work' })).not.toBeChecked();
 });
+
+test('an open unlock request says so when the delay ends', async () => {
+  const { plan } = await renderRules(activeProtection, changeDelay, requestedUnlock);
+  await press('Unlock requested');
+
+  await applyChange(() => plan.refund());
+
+  expect(screen.getByText('Nothing is locked')).toBeOnTheScreen();
+});

@@ -5,13 +5,16 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { DiscardChangesGuard } from '../../../components/DiscardChangesGuard';
 import { IconButton } from '../../../components/IconButton';
+import { UnlockCard } from '../../../components/rules/UnlockCard';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { COLORS } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useGuardedCommand } from '../../../hooks/useGuardedCommand';
 import { deleteRule } from '../../../store/rules/commands';
-import { UnlockCard } from '../changeDelay/UnlockCard';
 import type { RuleForm } from './useRuleForm';
+
+const REFUSAL_MESSAGE = 'Not saved yet. Something above needs a change.';
 
 interface RuleEditorFrameProps<Draft> {
   title: 'Time block' | 'Daily limit';
@@ -37,6 +40,8 @@ export function RuleEditorFrame<Draft>({
   const ruleKind = title.toLowerCase();
   const isRefused = form.isSubmitted && (form.violation !== null || Object.keys(form.errors).length > 0);
 
+  useAnnouncement(isRefused && REFUSAL_MESSAGE);
+
   const handleDelete = async () => {
     if (savedRule && (await dispatchGuarded(deleteRule(savedRule.id))).status === 'done') {
       setIsDeleted(true);
@@ -60,7 +65,7 @@ export function RuleEditorFrame<Draft>({
         <>
           {isRefused && (
             <AppText variant="caption" align="center" color={COLORS.errorText} maxScale={1.3}>
-              Not saved yet. Something above needs a change.
+              {REFUSAL_MESSAGE}
             </AppText>
           )}
           <Button label={`Save ${ruleKind}`} onPress={form.submitDraft} />

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { COLORS, SPACING } from '../../../constants/theme';
-import { MINUTES_PER_DAY } from '../../../constants/time';
+import { endsOnNextDay } from '../../../domain/rules/blockWindow';
 import { getBlockMinutes } from '../../../domain/rules/schemas';
 import { useServices } from '../../../hooks/useServices';
 import type { TimeBlockDraft } from '../../../types/rules';
@@ -41,7 +41,7 @@ export function TimeRangeCard({ block, onChange }: TimeRangeCardProps): ReactEle
           <ArrowRight size={18} color={COLORS.textFaint} />
         </View>
         <TimeButton
-          label={block.startMinute + durationMinutes >= MINUTES_PER_DAY ? 'Until, next day' : 'Until'}
+          label={endsOnNextDay(block) ? 'Until, next day' : 'Until'}
           isTrailing
           {...getButtonProps('endMinute')}
         />

@@ -184,3 +184,16 @@ test('a reached limit can be lifted for today', async () => {
 
   expect(screenTime.isShielded('app:YouTube')).toBe(false);
 });
+
+test('a name that changes while the picker is open is kept', async () => {
+  const { screenTime } = await renderRules(activeProtection, eveningBlock);
+  let closePicker;
+  jest.spyOn(screenTime, 'pickSelection').mockReturnValue(new Promise(resolve => (closePicker = resolve)));
+  await press('Evening');
+  await press('2 apps');
+
+  await enterText('Name', 'Night');
+  await applyChange(() => closePicker(createSelection('app:X')));
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Night');
+});

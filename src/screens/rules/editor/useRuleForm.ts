@@ -62,7 +62,8 @@ export function useRuleForm<Draft extends object>({
     hasChanges: form.dirty,
     isSubmitted: form.submitCount > 0,
     isSaved,
-    updateDraft: changes => form.setValues({ ...form.values, ...changes }),
+    // The picker reports long after its press, and iOS can commit an autocorrection in between.
+    updateDraft: changes => form.setValues(values => ({ ...values, ...changes })),
     submitDraft: form.submitForm,
   };
 }

@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -9,7 +9,7 @@ import { Sheet } from '../../../components/Sheet';
 import { EMPTY_SELECTION } from '../../../constants/protection';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useAppStore';
-import { pickApps } from '../../../store/rules/permission';
+import { pickApps } from '../../../store/rules/pickApps';
 
 interface AddRuleButtonProps {
   isPrimary: boolean;
@@ -19,18 +19,14 @@ export function AddRuleButton({ isPrimary }: AddRuleButtonProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isPickerOpen = useRef(false);
 
   // The editor opens whatever the picker's result, because a rule can be saved without permission or apps.
   const handleAdd = async (editor: 'TimeBlockEditor' | 'DailyLimitEditor', pickerTitle: string) => {
-    if (isPickerOpen.current) {
-      return;
-    }
-    isPickerOpen.current = true;
     setIsSheetOpen(false);
     const result = await dispatch(pickApps(EMPTY_SELECTION, pickerTitle));
-    isPickerOpen.current = false;
-    navigation.navigate(editor, result.status === 'picked' ? { pickedSelection: result.selection } : {});
+    if (result.status !== 'busy') {
+      navigation.navigate(editor, result.status === 'picked' ? { pickedSelection: result.selection } : {});
+    }
   };
 
   return (

@@ -9,7 +9,7 @@ import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { selectIsPlanActive } from '../../../store/plan/selectors';
+import { useUnlockStatus } from '../../../hooks/useUnlockStatus';
 import { selectRulesSettings } from '../../../store/rules/selectors';
 import { formatCount } from '../../../utils/formatCount';
 import { formatMinutesInWords } from '../../../utils/formatTime';
@@ -25,7 +25,7 @@ const TROUBLESHOOTING_STEPS = [
 export function ProtectionOptions(): ReactElement {
   const navigation = useAppNavigation();
   const { alwaysAvailableTokens, screenTimeAuth, unlockDelayMinutes } = useAppSelector(selectRulesSettings);
-  const isDelayActive = useAppSelector(selectIsPlanActive) && unlockDelayMinutes > 0;
+  const isDelayActive = useUnlockStatus(({ status }) => status !== 'off');
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const appCount = alwaysAvailableTokens.length;
 

@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
 import { TextButton } from '../../../components/TextButton';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useContinueSetup } from '../../../hooks/useContinueSetup';
@@ -44,6 +45,9 @@ const TEXTS = {
   },
 };
 
+const FAILURE_MESSAGE =
+  'iOS couldn’t ask just now. Check that you’re online, signed in to iCloud and have a passcode, then try again.';
+
 const SETTINGS_STEPS = [
   'Open Settings, then Screen Time.',
   'Find Apps with Screen Time Access and turn on Quietline.',
@@ -60,6 +64,8 @@ export function PermissionScreen({ navigation, route }: ScreenProps<'Permission'
   const { title, subtitle, buttonLabel } = TEXTS[authLoss?.reason ?? screenTimeAuth];
   const isDenied = screenTimeAuth === 'denied';
 
+  useAnnouncement(hasFailed && FAILURE_MESSAGE);
+
   const handleRequest = async () => {
     setHasFailed(false);
     const { status } = await dispatch(requestPermission());
@@ -67,7 +73,7 @@ export function PermissionScreen({ navigation, route }: ScreenProps<'Permission'
     if (status !== 'approved' || !navigation.isFocused()) {
       return;
     }
-    if (route.params?.isForPicker) {
+    if (route.params?.returnsOnApproval) {
       navigation.goBack();
     } else {
       continueSetup();
@@ -89,13 +95,7 @@ export function PermissionScreen({ navigation, route }: ScreenProps<'Permission'
       }
     >
       <PageTitle title={title} subtitle={subtitle} />
-      {hasFailed && (
-        <Notice
-          tone="error"
-          icon={CircleAlert}
-          message="iOS couldn’t ask just now. Check that you’re online, signed in to iCloud and have a passcode, then try again."
-        />
-      )}
+      {hasFailed && <Notice tone="error" icon={CircleAlert} message={FAILURE_MESSAGE} />}
       {isDenied && (
         <Section title="If you aren’t asked again">
           <NumberedSteps steps={SETTINGS_STEPS} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ListCard } from '../../../components/ListCard';
+import { ListCard } from '../ListCard';
 import { UnlockRow } from './UnlockRow';
 import { useUnlockPhase } from './useUnlockPhase';
 

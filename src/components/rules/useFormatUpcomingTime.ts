@@ -1,7 +1,7 @@
-import { useFormatTime } from '../../../hooks/useFormatTime';
-import { useServices } from '../../../hooks/useServices';
-import { useToday } from '../../../hooks/useToday';
-import { getLocalDate } from '../../../utils/localTime';
+import { useFormatTime } from '../../hooks/useFormatTime';
+import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
+import { getLocalDate } from '../../utils/localTime';
 
 /** Returns a function that formats an instant within the next 24 hours as "13:00" or "13:00 tomorrow". */
 export function useFormatUpcomingTime(): (instant: number) => string {

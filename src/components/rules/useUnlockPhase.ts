@@ -1,5 +1,5 @@
-import type { UnlockStatus } from '../../../domain/rules/unlockStatus';
-import { useUnlockStatus } from '../../../hooks/useUnlockStatus';
+import type { UnlockStatus } from '../../domain/rules/unlockStatus';
+import { useUnlockStatus } from '../../hooks/useUnlockStatus';
 
 export type UnlockPhase = { status: 'off' | 'locked' } | { status: 'waiting' | 'unlocked'; endsAt: number };
 
