@@ -43,6 +43,12 @@ describe('POST /feedback', () => {
     await postFeedback(feedback).expect(202);
   });
 
+  test('does not count white space at either end, as the app does not', async () => {
+    const { postFeedback } = await startApi();
+
+    await postFeedback(createFeedback({ message: ` ${'a'.repeat(2000)}\n` })).expect(202);
+  });
+
   test('stores NUL and lone surrogates as U+FFFD', async () => {
     const { postFeedback } = await startApi();
 

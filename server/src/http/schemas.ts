@@ -12,10 +12,10 @@ export const feedbackRequestSchema = z
         .string('must be a string')
         .refine(message => message.trim() !== '', 'must not be blank')
         .refine(
-          message => countGraphemes(message) <= MAX_MESSAGE_GRAPHEMES,
+          message => countGraphemes(message.trim()) <= MAX_MESSAGE_GRAPHEMES,
           `must have at most ${MAX_MESSAGE_GRAPHEMES} characters`,
         )
-        .describe(`1 to ${MAX_MESSAGE_GRAPHEMES} grapheme clusters, not all white space.`),
+        .describe(`1 to ${MAX_MESSAGE_GRAPHEMES} grapheme clusters, not counting white space at either end.`),
       includeLogs: z.boolean('must be a boolean'),
       logs: z.string('must be a string').optional().describe('Discarded unless includeLogs is true.'),
     },

@@ -1,6 +1,6 @@
 import { Formik, type FormikProps } from 'formik';
 import Joi from 'joi';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { COLORS } from '../../constants/theme';
 import { getFieldErrors } from '../../domain/validation';
 import { Button } from '../Button';
@@ -30,6 +30,20 @@ export function FormSheet<Values extends object>({
 }: FormSheetProps<Values>): ReactElement {
   const formRef = useRef<FormikProps<Values>>(null);
   const [isConfirming, setIsConfirming] = useState(false);
+  // Return reaches the field during a submission and during the closing animation.
+  const submission = useRef({ isOpen, isRunning: false });
+
+  useEffect(() => {
+    submission.current.isOpen = isOpen;
+  }, [isOpen]);
+
+  const handleSubmit = async (values: Values) => {
+    if (submission.current.isOpen && !submission.current.isRunning) {
+      submission.current.isRunning = true;
+      await onSubmit(Joi.attempt(values, schema));
+      submission.current.isRunning = false;
+    }
+  };
 
   const handleDismiss = () => (formRef.current?.dirty ? setIsConfirming(!isConfirming) : onClose());
 
@@ -54,7 +68,7 @@ export function FormSheet<Values extends object>({
         initialValues={initialValues}
         enableReinitialize
         validate={values => getFieldErrors(schema, values)}
-        onSubmit={async values => onSubmit(Joi.attempt(values, schema))}
+        onSubmit={handleSubmit}
       >
         {form => (isConfirming ? confirmation : children(form))}
       </Formik>

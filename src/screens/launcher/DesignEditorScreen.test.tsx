@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { Scenario } from '../../../dev/Scenario';
 import { fullLauncher, onboarded } from '../../../dev/scenarios/launcher';
 import {
@@ -8,7 +8,15 @@ import {
   readWidgetLabels,
 } from '../../../test/launcher/launcherScreen';
 import { listRenderedText } from '../../../test/listRenderedText';
-import { dragSlider, enterText, press, renderApp, restartApp, setSlider } from '../../../test/renderApp';
+import {
+  applyChange,
+  dragSlider,
+  enterText,
+  press,
+  renderApp,
+  restartApp,
+  setSlider,
+} from '../../../test/renderApp';
 
 async function openEditor(...scenarios: Scenario[]) {
   const services = await renderApp({ scenarios: [onboarded, ...scenarios] });
@@ -42,6 +50,29 @@ test('Acceptance check 3: size 24, centred, white on black, saved as "Night", re
     backgroundColor: '#000000',
     layouts: { large: { fontSize: 24 } },
   });
+});
+
+test('Return pressed twice saves one new design', async () => {
+  const services = await openEditor();
+  await press('Save as new');
+  const field = screen.getByLabelText('Design name');
+
+  fireEvent(field, 'submitEditing');
+  await applyChange(() => fireEvent(field, 'submitEditing'));
+
+  expect(Object.keys(readWidgetLabels(services))).toEqual(['Everyday', 'Everyday 2']);
+});
+
+test('a new design can be submitted again after a failed save', async () => {
+  const services = await openEditor();
+  await press('Save as new');
+  services.sqlFile.failStatements(/INSERT INTO designs/);
+  await press('Save design');
+  services.sqlFile.failStatements(null);
+
+  await press('Save design');
+
+  expect(Object.keys(readWidgetLabels(services))).toEqual(['Everyday', 'Everyday 2']);
 });
 
 test('saves a new name and font to the same design', async () => {

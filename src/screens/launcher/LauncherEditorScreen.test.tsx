@@ -66,6 +66,16 @@ describe('reordering', () => {
 });
 
 describe('renaming', () => {
+  test('replaces half of an emoji, which Swift could not decode', async () => {
+    const services = await openEditor();
+    await press('Rename Maps');
+    await enterText('Name of Maps', 'Maps \ud83d');
+
+    await press('Done');
+
+    expect(readWidgetLabels(services).Everyday).toContain('Maps \ufffd');
+  });
+
   test('counts an emoji as one character', async () => {
     const services = await openEditor();
 

@@ -54,6 +54,28 @@ test('explains a tap on an entry that no longer exists', async () => {
   expect(screen.getByText('That app is no longer in your launcher.')).toBeOnTheScreen();
 });
 
+test('opens an entry that is missing from a damaged launcher.json, and restores the file', async () => {
+  const services = await renderApp();
+  const { id } = findWidgetEntry(services.launcher.getLauncherFile(), 'Maps');
+  await closeApp(services);
+  await services.launcher.saveLauncherFile({ version: 1, entries: [], designs: [] });
+
+  services.launcher.tapWidgetRow(id);
+  await openApp(services);
+
+  expect(services.launcher.getOpenedUrls()).toEqual(['maps://']);
+  expect(readWidgetAction(services, 'Maps')).toMatchObject({ url: 'maps://' });
+});
+
+test('opens the Connection guide when the native call for a row on Home is rejected', async () => {
+  const services = await renderApp();
+  services.launcher.rejectNextCall('openUrl');
+
+  await press('Maps');
+
+  expect(screen.getByText('Maps needs setup')).toBeOnTheScreen();
+});
+
 describe('an entry with a pause', () => {
   test('opens only after the countdown, and leaves other entries to Swift', async () => {
     const services = await renderApp();
