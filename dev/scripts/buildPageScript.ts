@@ -5,11 +5,14 @@ const OUTPUT_PATH = 'src/domain/social/pageScript.generated.ts';
 
 // Hermes does not keep function source, so the script must reach the app as a string.
 const { outputFiles } = buildSync({
-  entryPoints: ['src/pageScript/installFilters.ts'],
+  stdin: {
+    contents: "import { installFilters } from './installFilters'; installFilters(config);",
+    resolveDir: 'src/pageScript',
+  },
   bundle: true,
   minify: true,
-  format: 'iife',
-  globalName: 'pageScript',
+  // Without exports, this format adds no wrapper. `serializePageScript` adds the only one.
+  format: 'esm',
   target: 'safari17',
   write: false,
 });

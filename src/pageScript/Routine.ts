@@ -7,7 +7,7 @@ export interface RoutineContext {
   /** Where the health check looks for the pack's selectors. */
   healthRoots: Set<ParentNode>;
   /** Keeps hidden media under `root` paused. */
-  silence(root: ShadowRoot): void;
+  watchMedia(root: ShadowRoot): void;
   /** Aborts on navigation and on a new injection. The routine must then undo its changes. */
   signal: AbortSignal;
 }

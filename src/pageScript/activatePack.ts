@@ -1,5 +1,5 @@
 import type { PagePack, RoutineName } from '../types/filters';
-import type { Routine, RoutineContext } from './Routine';
+import type { ElementListener, Routine, RoutineContext } from './Routine';
 import { markConversationRows } from './routines/conversationRows';
 import { markEnclosingBlocks } from './routines/enclosingBlocks';
 import { markFollowingRows } from './routines/followingRows';
@@ -20,53 +20,55 @@ const ROUTINES: Record<RoutineName, Routine> = {
   pauseShadowMedia,
 };
 
+/** The routines that only add a note or a rule. The others decide what is hidden, so they must precede every paint. */
+const DEFERRABLE_ROUTINES: RoutineName[] = ['showNote', 'replaceFeed', 'lockPager'];
+
 export interface ActivePack {
   pack: PagePack;
   sheet: CSSStyleSheet;
   healthRoots: Set<ParentNode>;
   /** True if the CSS is invalid or the routine has thrown. */
-  hasFailed(): boolean;
-  hides(element: Element): boolean;
-  update(getAddedElements: () => Element[]): void;
+  hasFailed: boolean;
+  listener?: ElementListener | void;
+}
+
+export function needsUpdatesWhileParsing({ script }: PagePack): boolean {
+  return script !== undefined && !DEFERRABLE_ROUTINES.includes(script);
 }
 
 /** Parses the pack's CSS and runs its routine until `signal` aborts. An error stops this pack's routine and nothing else. */
 export function activatePack(
   pack: PagePack,
-  silence: RoutineContext['silence'],
+  watchMedia: RoutineContext['watchMedia'],
   signal: AbortSignal,
 ): ActivePack {
+  const { css, filterKey, script, scriptSelector } = pack;
   const sheet = new CSSStyleSheet();
-  sheet.replaceSync(pack.css);
-
+  sheet.replaceSync(css);
   const healthRoots = new Set<ParentNode>([document]);
-  let hasFailed = pack.css !== '' && sheet.cssRules.length === 0;
-  let hiddenSelector: string | undefined;
-  let listener: ReturnType<Routine>;
-  const readHiddenSelector = (): string => (hiddenSelector ??= getHiddenSelector(sheet));
-
-  function runGuarded(step: () => void): void {
-    try {
-      step();
-    } catch {
-      hasFailed = true;
-      listener = undefined;
-    }
-  }
-
-  runGuarded(() => {
-    if (pack.script) {
-      const { filterKey, scriptSelector: selector = readHiddenSelector() } = pack;
-      listener = ROUTINES[pack.script]({ filterKey, selector, sheet, healthRoots, silence, signal });
-    }
-  });
-
-  return {
+  const activePack: ActivePack = {
     pack,
     sheet,
     healthRoots,
-    hasFailed: () => hasFailed,
-    hides: element => readHiddenSelector() !== '' && element.closest(readHiddenSelector()) !== null,
-    update: getAddedElements => runGuarded(() => listener?.(getAddedElements())),
+    hasFailed: css !== '' && sheet.cssRules.length === 0,
   };
+
+  if (script) {
+    try {
+      const selector = scriptSelector ?? getHiddenSelector(sheet);
+      activePack.listener = ROUTINES[script]({ filterKey, selector, sheet, healthRoots, watchMedia, signal });
+    } catch {
+      activePack.hasFailed = true;
+    }
+  }
+  return activePack;
+}
+
+export function updatePack(activePack: ActivePack, addedElements: Element[]): void {
+  try {
+    activePack.listener?.(addedElements);
+  } catch {
+    activePack.hasFailed = true;
+    activePack.listener = undefined;
+  }
 }

@@ -1,6 +1,6 @@
 import type { FilterHealthMessage, FilterKey } from '../types/filters';
 import type { ActivePack } from './activatePack';
-import { onAbort } from './lifecycle';
+import { addAbortListener } from './lifecycle';
 
 declare global {
   interface Window {
@@ -14,21 +14,37 @@ const REQUIRED_MISS_COUNT = 4;
 
 type Status = 'present' | 'missing' | 'unknown';
 
-function getPackStatus({ pack, healthRoots, hasFailed }: ActivePack): Status {
-  const exists = (selector?: string): boolean =>
-    selector !== undefined && [...healthRoots].some(root => root.querySelector(selector));
+function hasMatch(roots: Set<ParentNode>, selector: string | undefined): boolean {
+  for (const root of roots) {
+    if (selector && root.querySelector(selector)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** A filter is missing if any of its packs is, and otherwise present if any is. */
+function getFilterStatus(activePacks: ActivePack[], filterKey: FilterKey): Status {
+  let status: Status = 'unknown';
   try {
-    if (hasFailed()) {
-      return 'missing';
+    for (const { pack, healthRoots, hasFailed } of activePacks) {
+      if (pack.filterKey !== filterKey) {
+        continue;
+      }
+      if (hasFailed) {
+        return 'missing';
+      }
+      if (hasMatch(healthRoots, pack.requiredSelector)) {
+        status = 'present';
+      } else if (hasMatch(healthRoots, pack.renderedSelector) && document.readyState !== 'loading') {
+        return 'missing';
+      }
     }
-    if (exists(pack.requiredSelector)) {
-      return 'present';
-    }
-    return document.readyState !== 'loading' && exists(pack.renderedSelector) ? 'missing' : 'unknown';
   } catch {
-    // The selector is invalid.
+    // A selector is invalid.
     return 'missing';
   }
+  return status;
 }
 
 function postHealth(filterKey: FilterKey, isWorking: boolean): void {
@@ -42,33 +58,29 @@ export function watchHealth(activePacks: ActivePack[], signal: AbortSignal): () 
   const missCounts = new Map(activePacks.map(({ pack }) => [pack.filterKey, 0]));
   let timer: number | undefined;
 
-  function checkFilter(previousMissCount: number, filterKey: FilterKey): void {
-    const statuses = activePacks.filter(({ pack }) => pack.filterKey === filterKey).map(getPackStatus);
-    if (statuses.includes('missing')) {
-      const missCount = previousMissCount + 1;
+  function checkFilters(): void {
+    timer = undefined;
+    for (const [filterKey, previousMissCount] of missCounts) {
+      const status = getFilterStatus(activePacks, filterKey);
+      const missCount = status === 'missing' ? previousMissCount + 1 : 0;
       missCounts.set(filterKey, missCount);
-      if (missCount < REQUIRED_MISS_COUNT) {
-        scheduleCheck();
+      if (status === 'present') {
+        missCounts.delete(filterKey);
+        postHealth(filterKey, true);
       } else if (missCount === REQUIRED_MISS_COUNT) {
         postHealth(filterKey, false);
+      } else if (missCount > 0 && missCount < REQUIRED_MISS_COUNT) {
+        scheduleCheck();
       }
-    } else if (statuses.includes('present')) {
-      missCounts.delete(filterKey);
-      postHealth(filterKey, true);
-    } else {
-      missCounts.set(filterKey, 0);
     }
   }
 
   function scheduleCheck(): void {
-    if (timer === undefined && missCounts.size > 0) {
-      timer = setTimeout(() => {
-        timer = undefined;
-        missCounts.forEach(checkFilter);
-      }, CHECK_DELAY_MS);
+    if (missCounts.size > 0) {
+      timer ??= setTimeout(checkFilters, CHECK_DELAY_MS);
     }
   }
 
-  onAbort(signal, () => clearTimeout(timer));
+  addAbortListener(signal, () => clearTimeout(timer));
   return scheduleCheck;
 }

@@ -1,5 +1,6 @@
 import type { PageScriptConfig } from '../types/filters';
-import { onAbort, watchMethod } from './lifecycle';
+import { needsUpdatesWhileParsing } from './activatePack';
+import { addAbortListener, watchMethod } from './lifecycle';
 import { watchDocument } from './mutations';
 import { startRouteFilters } from './routeFilters';
 import { getRouteKey, matchesRoute } from './routes';
@@ -21,7 +22,7 @@ export function installFilters({ hosts, packs }: PageScriptConfig): void {
   const { signal } = window.quietlineFilters;
   let routeKey = getRouteKey();
   let filters = startRouteFilters(packs.filter(pack => matchesRoute(pack, false)));
-  onAbort(signal, () => filters.stop());
+  addAbortListener(signal, () => filters.stop());
 
   const followRoute = (): void => {
     if (routeKey !== getRouteKey()) {
@@ -34,9 +35,10 @@ export function installFilters({ hosts, packs }: PageScriptConfig): void {
   watchMethod(history, 'replaceState', followRoute, signal);
   window.addEventListener('popstate', followRoute, { signal });
 
-  watchDocument(records => {
+  const handleChange = (records?: MutationRecord[]): void => {
     // A router that calls History.prototype directly bypasses the wrappers above.
     followRoute();
     filters.update(records);
-  }, signal);
+  };
+  watchDocument(handleChange, packs.some(needsUpdatesWhileParsing), signal);
 }

@@ -1,5 +1,5 @@
-export function onAbort(signal: AbortSignal, cleanUp: () => void): void {
-  signal.addEventListener('abort', cleanUp);
+export function addAbortListener(signal: AbortSignal, listener: () => void): void {
+  signal.addEventListener('abort', listener);
 }
 
 /** Calls `listener` with the receiver after each call of `target[name]`, until `signal` aborts. */
@@ -20,7 +20,7 @@ export function watchMethod<Name extends string, Target extends Record<Name, (..
     },
   });
   target[name] = wrapper;
-  onAbort(signal, () => {
+  addAbortListener(signal, () => {
     // Restoring `original` would also remove a wrapper that the site has added since.
     if (target[name] === wrapper) {
       target[name] = original;

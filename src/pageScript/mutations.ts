@@ -1,24 +1,33 @@
-import { onAbort } from './lifecycle';
+import { addAbortListener } from './lifecycle';
 
 /**
- * Calls `onChange` after each change of the DOM, before the next paint. It gets no records while the document
- * is being parsed: the parser reports every node separately, so querying the whole document costs less.
+ * Calls `onChange` after each change of the DOM, before the next paint. The parser reports every node separately, so
+ * its changes come without records: once when it ends, and before that only if `observesParser` is set.
  */
-export function watchDocument(onChange: (records?: MutationRecord[]) => void, signal: AbortSignal): void {
-  const observer = new MutationObserver(records =>
-    onChange(document.readyState === 'loading' ? undefined : records),
-  );
-  const observe = (): void => observer.observe(document, { childList: true, subtree: true });
-  const finishParsing = (): void => {
+export function watchDocument(
+  onChange: (records?: MutationRecord[]) => void,
+  observesParser: boolean,
+  signal: AbortSignal,
+): void {
+  const options = { childList: true, subtree: true };
+  let isParsing = document.readyState === 'loading';
+  const observer = new MutationObserver(records => onChange(isParsing ? undefined : records));
+
+  function finishParsing(): void {
+    isParsing = false;
     // Disconnecting discards the parser's last records.
     observer.disconnect();
-    observe();
     onChange();
-  };
+    observer.observe(document, options);
+  }
 
-  observe();
-  document.addEventListener('readystatechange', finishParsing, { once: true, signal });
-  onAbort(signal, () => observer.disconnect());
+  if (isParsing) {
+    document.addEventListener('readystatechange', finishParsing, { once: true, signal });
+  }
+  if (!isParsing || observesParser) {
+    observer.observe(document, options);
+  }
+  addAbortListener(signal, () => observer.disconnect());
 }
 
 /** The roots of the subtrees that `records` added and that are still in the document. */

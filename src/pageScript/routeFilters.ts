@@ -1,9 +1,9 @@
 import type { PagePack } from '../types/filters';
-import { activatePack, type ActivePack } from './activatePack';
+import { activatePack, updatePack } from './activatePack';
 import { watchHealth } from './health';
 import { pauseHiddenMedia } from './hiddenMedia';
 import { getAddedElements } from './mutations';
-import { adoptSheets, removeSheets } from './styleSheets';
+import { adoptSheets, getHiddenSelector, removeSheets } from './styleSheets';
 
 /** The packs that are in force on one route. */
 export interface RouteFilters {
@@ -16,10 +16,15 @@ export interface RouteFilters {
 export function startRouteFilters(packs: PagePack[]): RouteFilters {
   const controller = new AbortController();
   const { signal } = controller;
-  const isHidden = (element: Element): boolean => activePacks.some(pack => pack.hides(element));
-  const silence = (root: Document | ShadowRoot): void => pauseHiddenMedia(root, isHidden, signal);
-  const activePacks: ActivePack[] = packs.map(pack => activatePack(pack, silence, signal));
-  const sheets = activePacks.map(pack => pack.sheet);
+  let hiddenSelectors: string[] | undefined;
+  const isHidden = (element: Element): boolean => {
+    hiddenSelectors ??= sheets.map(getHiddenSelector).filter(Boolean);
+    return hiddenSelectors.some(selector => element.closest(selector));
+  };
+  const watchMedia = (root: Document | ShadowRoot): void => pauseHiddenMedia(root, isHidden, signal);
+  const activePacks = packs.map(pack => activatePack(pack, watchMedia, signal));
+  const sheets: CSSStyleSheet[] = activePacks.map(pack => pack.sheet);
+  const hasListeners = activePacks.some(pack => pack.listener);
   const scheduleHealthCheck = watchHealth(activePacks, signal);
 
   function update(records?: MutationRecord[]): void {
@@ -27,12 +32,14 @@ export function startRouteFilters(packs: PagePack[]): RouteFilters {
     if (signal.aborted) {
       return;
     }
-    let elements: Element[] | undefined;
-    const getElements = (): Element[] =>
-      (elements ??= records ? getAddedElements(records) : [...document.children]);
     // Repeated because a site can replace the list of adopted sheets.
     adoptSheets(document, sheets);
-    activePacks.forEach(pack => pack.update(getElements));
+    if (hasListeners) {
+      const addedElements = records ? getAddedElements(records) : [...document.children];
+      for (const activePack of activePacks) {
+        updatePack(activePack, addedElements);
+      }
+    }
     scheduleHealthCheck();
   }
 
@@ -42,6 +49,6 @@ export function startRouteFilters(packs: PagePack[]): RouteFilters {
   }
 
   update();
-  silence(document);
+  watchMedia(document);
   return { packs, update, stop };
 }

@@ -1,10 +1,9 @@
 // Constructed style sheets need no <head>, and a content security policy does not apply to them.
 
+/** Does nothing if `root` has the first of `sheets`, since they are added and removed together. */
 export function adoptSheets(root: DocumentOrShadowRoot, sheets: CSSStyleSheet[]): void {
-  const adoptedSheets = [...root.adoptedStyleSheets];
-  const missingSheets = sheets.filter(sheet => !adoptedSheets.includes(sheet));
-  if (missingSheets.length > 0) {
-    root.adoptedStyleSheets = [...adoptedSheets, ...missingSheets];
+  if (sheets[0] && !root.adoptedStyleSheets.includes(sheets[0])) {
+    root.adoptedStyleSheets = [...root.adoptedStyleSheets, ...sheets];
   }
 }
 
@@ -14,7 +13,11 @@ export function removeSheets(root: DocumentOrShadowRoot, sheets: CSSStyleSheet[]
 
 /** A selector for everything that `sheet` sets to `display: none`, or "" if there is nothing. */
 export function getHiddenSelector(sheet: CSSStyleSheet): string {
-  return [...sheet.cssRules]
-    .flatMap(rule => (rule instanceof CSSStyleRule && rule.style.display === 'none' ? rule.selectorText : []))
-    .join();
+  const selectors: string[] = [];
+  for (const rule of sheet.cssRules) {
+    if (rule instanceof CSSStyleRule && rule.style.display === 'none') {
+      selectors.push(rule.selectorText);
+    }
+  }
+  return selectors.join();
 }

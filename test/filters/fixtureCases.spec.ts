@@ -68,19 +68,25 @@ for (const platform of PLATFORMS) {
       expect(new Set(coveredKeys)).toEqual(new Set(filterKeys));
     });
 
-    // Each fixture on the first route that a case gives it.
-    const pages = new Map(cases.map(({ fixture, routes }) => [fixture, routes[0]!] as const).reverse());
+    // Each fixture on the first route of its first case.
+    const firstCases = new Map(
+      cases.map(fixtureCase => [fixtureCase.fixture, fixtureCase] as const).reverse(),
+    );
 
-    for (const [fixture, route] of pages) {
-      test(`${fixture} is filtered identically in another language`, async ({ site }) => {
-        const request = createRequest(fixture, route, filterKeys);
-        await site.open(request);
-        const expectedVisibility = await getVisibility(site, ['body *']);
+    for (const { fixture, routes, dependsOnLabels } of firstCases.values()) {
+      const route = routes[0]!;
 
-        await site.open({ ...request, html: translateHtml(readFixture(fixture)) });
+      if (!dependsOnLabels) {
+        test(`${fixture} is filtered identically in another language`, async ({ site }) => {
+          const request = createRequest(fixture, route, filterKeys);
+          await site.open(request);
+          const expectedVisibility = await getVisibility(site, ['body *']);
 
-        expect(await getVisibility(site, ['body *'])).toEqual(expectedVisibility);
-      });
+          await site.open({ ...request, html: translateHtml(readFixture(fixture)) });
+
+          expect(await getVisibility(site, ['body *'])).toEqual(expectedVisibility);
+        });
+      }
 
       test(`${fixture} is restored exactly when the filters are switched on and off`, async ({ site }) => {
         await site.open(createRequest(fixture, route, []));

@@ -36,7 +36,8 @@ const FEATURES: [fixture: string, route: string, filterKey: FilterKey, marker: R
   ['instagram-posts', '/', 'feed', /article/g],
   ['reddit-post', '/r/bread/comments/a1/', 'likeCounts', /vote"|rpl-vote/g],
   ['tiktok-video', '/@cook/video/1', 'comments', /play-side-comment/g],
-  ['facebook-home', '/', 'shortVideo', /reels\.jewel/g],
+  ['facebook-home', '/', 'shortVideo', /reels\.jewel|Reels/g],
+  ['facebook-labels', '/', 'shortVideo', /reels, /g],
 ];
 
 for (const [fixture, route, filterKey, marker] of FEATURES) {

@@ -25,6 +25,15 @@ test('an element is hidden as soon as it is parsed, on a page without a language
   expect(await site.evaluate(() => document.title)).toBe('none');
 });
 
+test('a row that a routine marks is hidden while the page is still being parsed', async ({ site }) => {
+  const html = `<!doctype html><div data-type="vscroller"><div role="tablist"></div><div id="post">Post</div></div>
+    <script>document.title = getComputedStyle(post).display;</script>`;
+
+  await site.open({ ...createRequest('facebook-home', '/', ['feed']), html });
+
+  expect(await site.evaluate(() => document.title)).toBe('none');
+});
+
 test('filters follow pushState before the next frame', async ({ site }) => {
   await site.open(createRequest('youtube-grid', '/feed/subscriptions', ['feed']));
 
@@ -66,7 +75,7 @@ test('the Reels feed stays hidden when it rewrites its URL', async ({ site }) =>
   expect(await isVisible(site, 'video')).toBe(false);
 });
 
-test('the newest injection wins, also after a navigation', async ({ site }) => {
+test('an injection replaces the previous one, also after a navigation', async ({ site }) => {
   await site.open(createRequest('youtube-grid', '/feed/subscriptions', ['feed']));
 
   await site.inject(buildPageScript('youtube', ['shortVideo']));
@@ -133,7 +142,7 @@ const BROKEN_PACK_FIELDS: Record<string, Partial<PagePack>> = {
 };
 
 for (const [name, fields] of Object.entries(BROKEN_PACK_FIELDS)) {
-  test(`a pack with an invalid ${name} spares the other filters`, async ({ site }) => {
+  test(`a pack with an invalid ${name} does not affect the other filters`, async ({ site }) => {
     const brokenPack: PagePack = { filterKey: 'feed', routes: ['.*'], css: '', ...fields };
     const commentPacks = getFilterPacks('youtube').filter(pack => pack.filterKey === 'comments');
     const script = serializePageScript({

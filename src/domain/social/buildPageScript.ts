@@ -8,11 +8,11 @@ const OMITTED_FIELDS: string[] = ['version', 'platform', 'description'] satisfie
   keyof PagePack
 >[];
 
-/** `PAGE_SCRIPT_SOURCE` declares `pageScript`, which holds the exports of src/pageScript/installFilters.ts. */
+/** `PAGE_SCRIPT_SOURCE` is a function body that calls `installFilters(config)`. */
 export function serializePageScript(config: PageScriptConfig): string {
   const json = JSON.stringify(config, (key, value) => (OMITTED_FIELDS.includes(key) ? undefined : value));
   // WKWebView reports an error for a script whose last value it cannot serialize.
-  return `(()=>{${PAGE_SCRIPT_SOURCE}pageScript.installFilters(${json})})();true;`;
+  return `(function(config){"use strict";${PAGE_SCRIPT_SOURCE}})(${json});true;`;
 }
 
 /**

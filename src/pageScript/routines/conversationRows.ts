@@ -1,4 +1,4 @@
-import { onAbort } from '../lifecycle';
+import { addAbortListener } from '../lifecycle';
 import { findMatches } from '../mutations';
 import type { ElementListener, RoutineContext } from '../Routine';
 import { clearMarksOnAbort } from './marks';
@@ -74,7 +74,7 @@ export function markConversationRows({ selector, signal }: RoutineContext): Elem
   }
 
   /** Continues only while sections change, so appending a row costs the same in a list of any length. */
-  function markFrom(firstRow: Element): void {
+  function markRowsFrom(firstRow: Element): void {
     for (let row: Element | null = firstRow; row; row = row.nextElementSibling) {
       const section = computeSection(row);
       if (section === getSection(row)) {
@@ -88,10 +88,10 @@ export function markConversationRows({ selector, signal }: RoutineContext): Elem
     const previousPostRow = postRow;
     new Set(
       elements.flatMap(element => element.closest(selector) ?? findMatches([element], selector)),
-    ).forEach(markFrom);
+    ).forEach(markRowsFrom);
     // The rows above a newly found post were marked without it.
     if (postRow !== previousPostRow) {
-      document.querySelectorAll(selector).forEach(markFrom);
+      document.querySelectorAll(selector).forEach(markRowsFrom);
     }
   }
 
@@ -99,7 +99,7 @@ export function markConversationRows({ selector, signal }: RoutineContext): Elem
     markRows(records.flatMap(({ target }) => (target as Element).closest(selector) ?? []));
   });
   observer.observe(document, { subtree: true, attributeFilter: ['data-index', 'style', 'tabindex', 'role'] });
-  onAbort(signal, () => observer.disconnect());
+  addAbortListener(signal, () => observer.disconnect());
   clearMarksOnAbort(SECTION_ATTRIBUTE, signal);
   return markRows;
 }

@@ -4,7 +4,7 @@ import { clearMarksOnAbort } from './marks';
 
 const ROW_ATTRIBUTE = 'data-quietline-following';
 
-function markFrom(firstRow: Element | null): void {
+function markRowsFrom(firstRow: Element | null): void {
   for (let row = firstRow; row && !row.hasAttribute(ROW_ATTRIBUTE); row = row.nextElementSibling) {
     row.setAttribute(ROW_ATTRIBUTE, '');
   }
@@ -16,9 +16,11 @@ export function markFollowingRows({ selector, signal }: RoutineContext): Element
   const precedingSelector = `${selector},[${ROW_ATTRIBUTE}]`;
 
   return addedElements => {
-    findMatches(addedElements, precedingSelector).forEach(element => markFrom(element.nextElementSibling));
+    findMatches(addedElements, precedingSelector).forEach(element =>
+      markRowsFrom(element.nextElementSibling),
+    );
     addedElements
       .filter(element => element.previousElementSibling?.matches(precedingSelector))
-      .forEach(markFrom);
+      .forEach(markRowsFrom);
   };
 }

@@ -1,5 +1,5 @@
 import type { FilterKey } from '../../types/filters';
-import { onAbort } from '../lifecycle';
+import { addAbortListener } from '../lifecycle';
 import type { ElementListener, RoutineContext } from '../Routine';
 
 const TITLES: Record<FilterKey, string> = {
@@ -45,7 +45,7 @@ function createNote(filterKey: FilterKey): HTMLElement {
 /** Keeps `note` before the first match of `selector`, and out of the document while there is none. */
 function anchorNote(note: HTMLElement, { selector, signal }: RoutineContext): ElementListener {
   let anchor: Element | null = null;
-  onAbort(signal, () => note.remove());
+  addAbortListener(signal, () => note.remove());
 
   return addedElements => {
     const needsAnchor = anchor

@@ -1,4 +1,4 @@
-import { onAbort } from '../lifecycle';
+import { addAbortListener } from '../lifecycle';
 import { findMatches } from '../mutations';
 import type { ElementListener, RoutineContext } from '../Routine';
 import { clearMarksOnAbort } from './marks';
@@ -20,7 +20,7 @@ function hasHeight(element: Element | null, height: number, tolerance: number): 
 }
 
 /** Distinguishes a pager from a list of tall posts, which is neither virtualized in this way nor snapping. */
-function holdsClips(scroller: Element): boolean {
+function containsClips(scroller: Element): boolean {
   const isPaged =
     scroller.querySelector('[data-virtualized]') || getComputedStyle(scroller).scrollSnapType !== 'none';
   return isPaged && scroller.querySelector('video') !== null;
@@ -47,7 +47,7 @@ function findPager(element: Element): Element | null {
   const hasFullHeightItems = items.some(
     item => fillsScroller(item) && [item.previousElementSibling, item.nextElementSibling].some(fillsScroller),
   );
-  return hasFullHeightItems && holdsClips(scroller) ? scroller : null;
+  return hasFullHeightItems && containsClips(scroller) ? scroller : null;
 }
 
 /** Locks a pager that has no selector, by recognizing its layout around the matches of `selector`. */
@@ -60,7 +60,7 @@ export function detectPager(context: RoutineContext): ElementListener {
   };
   // A ResizeObserver runs after layout and before paint, so measuring in it forces no extra layout.
   const observer = new ResizeObserver(entries => entries.forEach(entry => markPager(entry.target)));
-  onAbort(signal, () => observer.disconnect());
+  addAbortListener(signal, () => observer.disconnect());
   clearMarksOnAbort(PAGER_ATTRIBUTE, signal);
   // The second item can arrive as an empty placeholder, which `selector` does not match.
   window.addEventListener('pointerdown', event => markPager(event.target), { capture: true, signal });

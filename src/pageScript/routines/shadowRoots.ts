@@ -1,4 +1,4 @@
-import { onAbort, watchMethod } from '../lifecycle';
+import { addAbortListener, watchMethod } from '../lifecycle';
 import { findMatches } from '../mutations';
 import type { ElementListener, RoutineContext } from '../Routine';
 import { adoptSheets, removeSheets } from '../styleSheets';
@@ -28,7 +28,7 @@ function watchShadowRoots(onRoot: (root: ShadowRoot) => void, signal: AbortSigna
 export function styleShadowRoots({ selector, sheet, healthRoots, signal }: RoutineContext): ElementListener {
   const styledRoots = new Set<ShadowRoot>();
   healthRoots.clear();
-  onAbort(signal, () => styledRoots.forEach(root => removeSheets(root, [sheet])));
+  addAbortListener(signal, () => styledRoots.forEach(root => removeSheets(root, [sheet])));
 
   return watchShadowRoots(root => {
     if (root.host.matches(selector)) {
@@ -40,13 +40,13 @@ export function styleShadowRoots({ selector, sheet, healthRoots, signal }: Routi
 }
 
 /** Extends the pausing of hidden media to players that keep their `<video>` in a shadow root. */
-export function pauseShadowMedia({ silence, signal }: RoutineContext): ElementListener {
-  const silencedRoots = new WeakSet<ShadowRoot>();
+export function pauseShadowMedia({ watchMedia, signal }: RoutineContext): ElementListener {
+  const watchedRoots = new WeakSet<ShadowRoot>();
 
   return watchShadowRoots(root => {
-    if (!silencedRoots.has(root)) {
-      silencedRoots.add(root);
-      silence(root);
+    if (!watchedRoots.has(root)) {
+      watchedRoots.add(root);
+      watchMedia(root);
     }
   }, signal);
 }

@@ -26,13 +26,13 @@ function getPoint(event: Event): { clientX: number; clientY: number } | undefine
 /** Keeps vertical swipes on a pager from the site's handlers. Taps and horizontal drags, such as seeking, pass. */
 export function blockVerticalSwipes(pagerSelector: string, signal: AbortSignal): void {
   let startPoint: ReturnType<typeof getPoint>;
-  const listen = (types: string[], listener: (event: Event) => void): void =>
+  const addListeners = (types: string[], listener: (event: Event) => void): void =>
     types.forEach(type => window.addEventListener(type, listener, { capture: true, passive: true, signal }));
 
-  listen(START_EVENTS, event => {
+  addListeners(START_EVENTS, event => {
     startPoint = isPagerSurface(event.target, pagerSelector) ? getPoint(event) : undefined;
   });
-  listen(GESTURE_EVENTS, event => {
+  addListeners(GESTURE_EVENTS, event => {
     const point = getPoint(event);
     if (startPoint && point) {
       const horizontalDistance = Math.abs(point.clientX - startPoint.clientX);
@@ -41,7 +41,7 @@ export function blockVerticalSwipes(pagerSelector: string, signal: AbortSignal):
       }
     }
   });
-  listen(['wheel'], event => {
+  addListeners(['wheel'], event => {
     if (isPagerSurface(event.target, pagerSelector)) {
       event.stopImmediatePropagation();
     }

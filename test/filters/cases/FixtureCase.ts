@@ -8,4 +8,6 @@ export interface FixtureCase {
   filterKeys: readonly FilterKey[];
   hidden: string[];
   visible: string[];
+  /** The fixture has only labels to match, so the result depends on the language. */
+  dependsOnLabels?: boolean;
 }

@@ -19,6 +19,23 @@ export const FACEBOOK_CASES: FixtureCase[] = [
     visible: ['#reels-tab', '#home-tab > *', '.post'],
   },
   {
+    title: 'shortVideo finds the Reels tab and row by their labels',
+    fixture: 'facebook-labels',
+    routes: ['/', '/home.php?ref=tab'],
+    filterKeys: ['shortVideo'],
+    hidden: ['#reels-tab > *', '#reels-row'],
+    visible: ['#reels-tab', '#friends-tab > *', '.post'],
+    dependsOnLabels: true,
+  },
+  {
+    title: 'profiles and search keep their own Reels tab and row',
+    fixture: 'facebook-labels',
+    routes: ['/village.hall', '/profile.php?id=1', '/search/?q=dance'],
+    filterKeys: FILTER_KEYS,
+    hidden: [],
+    visible: ['#reels-tab > *', '#reels-row'],
+  },
+  {
     title: 'shortVideo hides the Reels feed',
     fixture: 'facebook-reel',
     routes: ['/reels/'],

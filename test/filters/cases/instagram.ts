@@ -91,6 +91,14 @@ export const INSTAGRAM_CASES: FixtureCase[] = [
     visible: ['article'],
   },
   {
+    title: 'messages and account settings keep their links and counts',
+    fixture: 'instagram-posts',
+    routes: ['/direct/', '/direct/t/1/', '/accounts/settings/'],
+    filterKeys: FILTER_KEYS,
+    hidden: [],
+    visible: ['#comments-link', '.like-count', '#suggested-accounts'],
+  },
+  {
     title: 'a linked reel stays',
     fixture: 'instagram-reel',
     routes: ['/reel/b2/', '/reels/b2/', '/ceramics/reel/b2/'],

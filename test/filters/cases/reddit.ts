@@ -5,7 +5,16 @@ export const REDDIT_CASES: FixtureCase[] = [
   {
     title: 'feed hides the front pages',
     fixture: 'reddit-feed',
-    routes: ['/', '/best/', '/r/popular/', '/r/All/top/', '/news', '/t/baking/'],
+    routes: [
+      '/',
+      '/best/',
+      '/r/popular/',
+      '/r/All/top/',
+      '/news',
+      '/news/world/',
+      '/?feed=home',
+      '/t/baking/',
+    ],
     filterKeys: ['feed'],
     hidden: ['shreddit-post', 'shreddit-ad-post', 'hr'],
     visible: ['reddit-search-small'],

@@ -21,7 +21,7 @@ export const X_CASES: FixtureCase[] = [
   {
     title: 'recommendations hides Who to follow in the classic client',
     fixture: 'x-classic-timeline',
-    routes: ['/home', '/garden'],
+    routes: ['/home', '/garden', '/garden/articles'],
     filterKeys: ['recommendations'],
     hidden: ['#account', '#more-accounts', '#accounts-heading'],
     visible: ['#post'],
@@ -53,9 +53,9 @@ export const X_CASES: FixtureCase[] = [
   {
     title: 'feed hides Home in the new client',
     fixture: 'x-new-timeline',
-    routes: ['/home'],
+    routes: ['/home', '/Home/?lang=de'],
     filterKeys: ['feed'],
-    hidden: ['#post'],
+    hidden: ['#post', '#unlisted-post'],
     visible: ['#search', '[data-interaction]'],
   },
   {

@@ -35,6 +35,14 @@ export const YOUTUBE_CASES: FixtureCase[] = [
     visible: ['.video', '#home-tab', '#subscriptions-tab'],
   },
   {
+    title: 'shortVideo hides the tab on every route',
+    fixture: 'youtube-grid',
+    routes: ['/watch?v=1', '/shorts/a1', '/feed/you/', '/playlist?list=1'],
+    filterKeys: ['shortVideo'],
+    hidden: ['#shorts-tab'],
+    visible: ['#home-tab', '#subscriptions-tab'],
+  },
+  {
     title: 'shortVideo hides each shelf kind and single Shorts in search',
     fixture: 'youtube-search',
     routes: ['/results?search_query=chair'],
@@ -45,6 +53,7 @@ export const YOUTUBE_CASES: FixtureCase[] = [
       'ytm-shorts-lockup-view-model',
       '#linked-short',
       '#badged-short',
+      '#compact-short',
     ],
     visible: ['#result', '#video-shelf', 'lazy-list', 'yt-searchbox'],
   },

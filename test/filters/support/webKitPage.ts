@@ -37,10 +37,10 @@ export class WebKitPage implements SitePage {
     await once(this.server.listen(0, '127.0.0.1'), 'listening');
     const { sessionId } = await sendCommand('POST', `${driverUrl}/session`, { capabilities: {} });
     this.sessionUrl = `${driverUrl}/session/${sessionId}`;
-    await this.post('window/rect', VIEWPORT);
+    await this.postCommand('window/rect', VIEWPORT);
   }
 
-  private post(command: string, body: object) {
+  private postCommand(command: string, body: object) {
     return sendCommand('POST', `${this.sessionUrl}/${command}`, body);
   }
 
@@ -63,15 +63,15 @@ export class WebKitPage implements SitePage {
         : OFFLINE_POLICY,
     };
     const { port } = this.server.address() as AddressInfo;
-    await this.post('url', { url: `http://127.0.0.1:${port}${pathname}${search}` });
+    await this.postCommand('url', { url: `http://127.0.0.1:${port}${pathname}${search}` });
   }
 
   async inject(script: string) {
-    await this.post('execute/sync', { script: this.bindLocation(script), args: [] });
+    await this.postCommand('execute/sync', { script: this.bindLocation(script), args: [] });
   }
 
   evaluate: SitePage['evaluate'] = (callback, argument) =>
-    this.post('execute/sync', { script: `return (${callback})(arguments[0]);`, args: [argument] });
+    this.postCommand('execute/sync', { script: `return (${callback})(arguments[0]);`, args: [argument] });
 
   async scrollDown(distance: number) {
     // A wheel event that arrives before the first frame is dropped.
@@ -82,7 +82,7 @@ export class WebKitPage implements SitePage {
     this.totalScrollDistance += distance;
     const origin = { x: VIEWPORT.width / 2, y: VIEWPORT.height / 2 };
     const action = { type: 'scroll', ...origin, deltaX: 0, deltaY: this.totalScrollDistance };
-    await this.post('actions', { actions: [{ type: 'wheel', id: 'wheel', actions: [action] }] });
+    await this.postCommand('actions', { actions: [{ type: 'wheel', id: 'wheel', actions: [action] }] });
   }
 
   async close() {
