@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../constants/theme';
 import type { IconComponent } from '../types/icon';
@@ -29,6 +29,22 @@ export function ActionSheet({
   cancelLabel = 'Cancel',
   ...sheetProps
 }: ActionSheetProps): ReactElement {
+  const { isOpen, onClose } = sheetProps;
+  // The buttons stay on screen while the sheet closes, so a double tap would run an action twice.
+  const hasChosen = useRef(false);
+
+  useEffect(() => {
+    hasChosen.current = !isOpen;
+  }, [isOpen]);
+
+  const handleChoice = (runAction: () => void) => {
+    if (!hasChosen.current) {
+      hasChosen.current = true;
+      onClose();
+      runAction();
+    }
+  };
+
   return (
     <Sheet {...sheetProps}>
       <View style={styles.actions}>
@@ -38,13 +54,10 @@ export function ActionSheet({
             label={label}
             icon={icon}
             variant={variant}
-            onPress={() => {
-              sheetProps.onClose();
-              onPress();
-            }}
+            onPress={() => handleChoice(onPress)}
           />
         ))}
-        <TextButton label={cancelLabel} color={COLORS.textMuted} onPress={sheetProps.onClose} />
+        <TextButton label={cancelLabel} color={COLORS.textMuted} onPress={onClose} />
       </View>
     </Sheet>
   );

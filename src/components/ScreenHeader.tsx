@@ -30,6 +30,8 @@ export function ScreenHeader({
   onDismiss,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useAppNavigation();
+  // A second tap can arrive while the screen slides away, and would close the screen under it too.
+  const handleBack = () => navigation.isFocused() && navigation.goBack();
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -37,7 +39,7 @@ export function ScreenHeader({
           {...DISMISS_BUTTONS[dismissKind]}
           size={26}
           style={styles.dismiss}
-          onPress={onDismiss ?? navigation.goBack}
+          onPress={onDismiss ?? handleBack}
         />
       </View>
       {title ? (

@@ -68,7 +68,7 @@ export function SheetFrame({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={styles.keyboardArea}
+        style={[styles.keyboardArea, !isOpen && styles.closingOverlay]}
       >
         <Animated.View style={[styles.panel, panelStyle]}>
           <GestureDetector gesture={dragGesture}>

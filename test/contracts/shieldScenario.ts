@@ -1,5 +1,10 @@
 import type { MaskedSelection, PolicyFile } from '../../src/services/ios/encodePolicyFile';
-import type { ActiveGrant, BlockSelection, ProtectionPolicy, ReachedThreshold } from '../../src/types/screenTime';
+import type {
+  ActiveGrant,
+  BlockSelection,
+  ProtectionPolicy,
+  ReachedThreshold,
+} from '../../src/types/screenTime';
 
 /** The instant and time zone, followed by the four fields of the expected `ShieldSet`. */
 export type ShieldVector = [
