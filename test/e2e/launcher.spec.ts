@@ -1,4 +1,4 @@
-import { getWidgetLabels } from '../launcher/widgetContent';
+import { findWidgetEntry, getWidgetLabels } from '../launcher/widgetContent';
 import { expect, test, type PreviewPage } from './fixtures';
 import { tapWidgetRow } from './tapWidgetRow';
 
