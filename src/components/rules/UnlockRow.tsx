@@ -2,9 +2,9 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import type { ReactElement } from 'react';
-import { ListRow } from '../ListRow';
 import { COLORS, TONES } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ListRow } from '../ListRow';
 import { useFormatUpcomingTime } from './useFormatUpcomingTime';
 import type { UnlockPhase } from './useUnlockPhase';
 

@@ -46,12 +46,13 @@ function getBorrowableTokens(state: ProtectionState, restrictions: Restriction[]
 
 /** iOS does not reveal a category's apps, so a remembered app is assumed to be in the category in force. */
 export function getBorrowableApps(state: ProtectionState, now: number, timeZone: string): BorrowableApp[] {
-  return getBorrowableTokens(state, getRestrictions(state, now, timeZone)).flatMap(appToken => {
+  const restrictions = getRestrictions(state, now, timeZone);
+  return getBorrowableTokens(state, restrictions).flatMap(appToken => {
     const isCovered = ({ selection }: Restriction) =>
       selection.blocksEverythingElse || selection.applicationTokens.includes(appToken);
     const restriction =
-      findRestriction(state, now, timeZone, isCovered) ??
-      findRestriction(state, now, timeZone, hasUnlistedApps);
+      findRestriction(state, now, timeZone, isCovered, restrictions) ??
+      findRestriction(state, now, timeZone, hasUnlistedApps, restrictions);
     return restriction ? [{ appToken, ...restriction }] : [];
   });
 }

@@ -88,8 +88,9 @@ export function findRestriction(
   now: number,
   timeZone: string,
   isRelevant: (restriction: Restriction) => boolean,
+  restrictionsInForce = getRestrictions(state, now, timeZone),
 ): RestrictionSummary | null {
-  const restriction = findLatestEnding(getRestrictions(state, now, timeZone).filter(isRelevant));
+  const restriction = findLatestEnding(restrictionsInForce.filter(isRelevant));
   if (!restriction) {
     return null;
   }

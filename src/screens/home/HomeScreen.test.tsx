@@ -12,6 +12,9 @@ import {
 } from '../../../dev/scenarios/protection';
 import { listRenderedText } from '../../../test/listRenderedText';
 import { advanceClock, applyChange, press, renderApp, returnToApp } from '../../../test/renderApp';
+import { PRESETS } from '../../constants/launcher';
+import { CATALOG_APPS, createCatalogDraft } from '../../domain/launcher/catalog';
+import { setUpLauncher } from '../../store/launcher/designCommands';
 
 test('a launcher row opens its app', async () => {
   const services = await renderApp();
@@ -19,6 +22,19 @@ test('a launcher row opens its app', async () => {
   await press('Maps');
 
   expect(services.launcher.getOpenedUrls()).toEqual(['maps://']);
+});
+
+test.each([
+  ['quietline-focus', 'Start Focus'],
+  ['quietline-borrow', 'Borrow needs the plan'],
+])('the widget row of %s opens its screen', async (appId, expectedText) => {
+  const drafts = CATALOG_APPS.filter(app => app.id === appId).map(createCatalogDraft);
+  const setUpEntry = store => store.dispatch(setUpLauncher(drafts, PRESETS.Ink));
+  const { launcher } = await renderApp({ scenarios: [onboarded, setUpEntry] });
+
+  await applyChange(() => launcher.tapWidgetRow(launcher.getLauncherFile().entries[0].id));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('the empty launcher opens the editor', async () => {

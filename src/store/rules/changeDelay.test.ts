@@ -259,6 +259,16 @@ test.each([
   expect(await app.dispatch(deleteRule('evening'))).toEqual({ status: 'done' });
 });
 
+test('data reset removes the delay', async () => {
+  const app = await startTestApp([...LOCKED_RULES, requestedUnlock]);
+  app.advanceMinutes(60);
+
+  await app.dispatch(requestDataReset());
+  await app.restart();
+
+  expect(getUnlockStatus(app)).toEqual({ status: 'off' });
+});
+
 test('the delay needs the plan', async () => {
   const app = await startTestApp();
 

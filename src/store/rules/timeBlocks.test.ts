@@ -152,6 +152,21 @@ test('registers every window once more after a change of time zone', async () =>
   );
 });
 
+test('a change of time zone while the plan is unknown is registered once the plan is known', async () => {
+  const app = await startTestApp([activeProtection, eveningBlock]);
+  await app.services.secureStorage.setItem('plan', '{"act');
+  app.services.plan.setOptions({ isFailing: true });
+  app.services.clock.setTimeZone('Asia/Tokyo');
+  await app.restart();
+  const schedule = jest.spyOn(app.services.screenTime, 'schedule');
+
+  app.services.plan.setOptions({ isFailing: false });
+  await app.open();
+  await app.open();
+
+  expect(schedule).toHaveBeenCalledWith(expect.objectContaining({ name: 'block_1320_360' }));
+});
+
 test('a double tap on Save creates one block', async () => {
   const app = await startTestApp([activeProtection]);
 
