@@ -55,7 +55,13 @@ function postHealth(filterKey: FilterKey, isWorking: boolean): void {
 /** Returns the function to call after a change of the DOM. A page that does not change has no timer running. */
 export function watchHealth(activePacks: ActivePack[], signal: AbortSignal): () => void {
   // A filter leaves this map once it is known to work on the current route.
-  const missCounts = new Map(activePacks.map(({ pack }) => [pack.filterKey, 0]));
+  const missCounts = new Map<FilterKey, number>();
+  for (const { pack, hasFailed } of activePacks) {
+    // Any other pack can be neither present nor missing, and would cause a check after every change.
+    if (pack.requiredSelector || pack.script || hasFailed) {
+      missCounts.set(pack.filterKey, 0);
+    }
+  }
   let timer: number | undefined;
 
   function checkFilters(): void {

@@ -99,3 +99,20 @@ test('the script sets no timer while the page is idle, even with a broken filter
 
   expect(timerCount).toBe(0);
 });
+
+test('a change sets no timer once every filter that has a health check works', async ({ site }) => {
+  await site.open(createRequest('youtube-watch', '/watch', FILTER_KEYS));
+  await expect.poll(() => getHealthMessages(site)).toHaveLength(3);
+
+  const timerCount = await site.evaluate(async () => {
+    let count = 0;
+    const originalSetTimeout = window.setTimeout;
+    Object.assign(window, { setTimeout: () => ++count });
+    document.body.append('Rendered');
+    await Promise.resolve();
+    Object.assign(window, { setTimeout: originalSetTimeout });
+    return count;
+  });
+
+  expect(timerCount).toBe(0);
+});
