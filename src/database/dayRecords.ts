@@ -5,7 +5,10 @@ import { listBreaches } from './breachesRepository';
 import { listFocusSessions } from './focusSessionsRepository';
 import type { SqlExecutor } from './SqlDriver';
 
-export async function readDayRecords(sql: SqlExecutor, { firstDate, lastDate }: DateRange): Promise<DayRecords> {
+export async function readDayRecords(
+  sql: SqlExecutor,
+  { firstDate, lastDate }: DateRange,
+): Promise<DayRecords> {
   return {
     sessions: await listFocusSessions(sql, firstDate, lastDate),
     grants: await listBorrowGrants(sql, firstDate, lastDate),
