@@ -33,7 +33,7 @@ export function Notice({
         </View>
         <View style={styles.texts}>
           {title ? (
-            <AppText variant="button" color={text}>
+            <AppText variant="button" color={text} maxScale={2}>
               {title}
             </AppText>
           ) : null}

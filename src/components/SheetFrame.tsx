@@ -81,7 +81,7 @@ export function SheetFrame({
           </GestureDetector>
           <FormScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomPadding }]}
+            contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.card : bottomPadding }]}
           >
             {message ? (
               <AppText align="center" style={styles.message}>
@@ -90,7 +90,9 @@ export function SheetFrame({
             ) : null}
             {children}
           </FormScrollView>
-          {footer ? <View style={[styles.content, { paddingBottom: bottomPadding }]}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.content, styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -120,5 +122,6 @@ const styles = StyleSheet.create({
   },
   handle: { width: 40, height: 4, borderRadius: RADII.round, backgroundColor: COLORS.track },
   content: { gap: SPACING.card, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gapLarge },
+  footer: { borderTopWidth: SIZES.border, borderTopColor: COLORS.cardBorder },
   message: { marginTop: -SPACING.gapLarge },
 });

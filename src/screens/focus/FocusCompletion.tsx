@@ -38,7 +38,7 @@ export function FocusCompletion({ session }: FocusCompletionProps): ReactElement
       header={<ScreenHeader dismissKind="collapse" onDismiss={handleDone} />}
       footer={
         <ButtonRow>
-          <Button label="Focus again" variant="neutral" onPress={() => dispatch(acknowledgeFocus())} />
+          <Button label="Go again" variant="neutral" onPress={() => dispatch(acknowledgeFocus())} />
           <Button label="Done" onPress={handleDone} />
         </ButtonRow>
       }

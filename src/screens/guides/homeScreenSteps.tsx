@@ -83,7 +83,7 @@ export const HOME_SCREEN_STEPS: GuideStep[] = [
   },
   {
     title: 'Match the wallpaper',
-    text: 'Save an image in your design’s colour and set it as your wallpaper, and the widget’s edges fade away. The blank Spacer widget moves your list down the page.',
+    text: 'A wallpaper in your design’s colour hides the widget’s edges. The blank Spacer widget moves your list down.',
     controls: <WallpaperButton />,
     picture: (
       <PhoneDrawing>

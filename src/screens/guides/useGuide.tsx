@@ -4,6 +4,7 @@ import type { GuideStepsProps } from '../../components/guides/GuideSteps';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useServices } from '../../hooks/useServices';
 import { guideMarked, type GuideName } from '../../store/preferences/slice';
 
@@ -12,6 +13,7 @@ export function useGuide(guideName: GuideName, title: string): Omit<GuideStepsPr
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
   const isDone = useAppSelector(state => state.preferences.isGuideDone[guideName]);
 
   const doneMark = (
@@ -19,7 +21,7 @@ export function useGuide(guideName: GuideName, title: string): Omit<GuideStepsPr
       label="Done"
       accessibilityLabel="Guide done"
       role="checkbox"
-      icon={Check}
+      icon={isLargeText ? undefined : Check}
       isSelected={isDone}
       onPress={() => dispatch(guideMarked({ guideName, isDone: !isDone }))}
     />
