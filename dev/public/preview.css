@@ -69,3 +69,10 @@ body {
   gap: 6px;
   overflow-wrap: anywhere;
 }
+
+@media (max-width: 720px) {
+  body {
+    flex-direction: column;
+    padding: 0;
+  }
+}

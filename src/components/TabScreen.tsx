@@ -5,9 +5,7 @@ import { COLORS, SIZES, SPACING } from '../constants/theme';
 import { useServices } from '../hooks/useServices';
 import { useTabBarOffset } from '../hooks/useTabBarOffset';
 
-const FADE_HEIGHT = 56;
-/** How far the end of the fade reaches behind the floating controls. */
-const FADE_OVERLAP = 16;
+const FADE_HEIGHT = 40;
 
 interface TabScreenProps {
   /** Floats above the tab bar. */
@@ -15,7 +13,7 @@ interface TabScreenProps {
   children: ReactNode;
 }
 
-/** The frame of a tab: scrolling content that fades out behind the floating tab bar. */
+/** The frame of a tab: scrolling content that fades out above the floating tab bar. */
 export function TabScreen({ overlay, children }: TabScreenProps): ReactElement {
   const { EdgeFade } = useServices().views;
   const insets = useSafeAreaInsets();
@@ -23,7 +21,7 @@ export function TabScreen({ overlay, children }: TabScreenProps): ReactElement {
   const coveredHeight = tabBarTop + (overlay ? SIZES.touchTarget + SPACING.gap : 0);
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: coveredHeight - FADE_OVERLAP }]}>
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: coveredHeight }]}>
       <EdgeFade fadeHeight={FADE_HEIGHT}>
         <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
           {children}
