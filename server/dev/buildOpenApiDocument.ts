@@ -35,8 +35,8 @@ export function buildOpenApiDocument(): string {
     method: 'get',
     path: '/health',
     operationId: 'getHealth',
-    summary: 'Report whether the database answers',
-    responses: { 200: describeJson('The database answers.', healthSchema), 503: databaseUnavailable },
+    summary: 'Report whether the database responds',
+    responses: { 200: describeJson('The database responds.', healthSchema), 503: databaseUnavailable },
   });
   const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',

@@ -13,7 +13,7 @@ async function startApi(settings?: NodeJS.ProcessEnv, databaseUrl = database.get
 }
 
 describe('POST /feedback', () => {
-  test('answers 202 with the row committed', async () => {
+  test('responds 202 with the row committed', async () => {
     const { postFeedback } = await startApi();
     const feedback = createFeedback({ includeLogs: true, logs: 'app_started\n' });
 
@@ -71,7 +71,7 @@ describe('POST /feedback', () => {
     ['logs as an array', 'logs', createFeedback({ logs: [] })],
     ['an array', 'body', []],
     ['malformed JSON', 'body', '{"id":'],
-  ])('answers 400 naming the field for %s', async (_description, field, body) => {
+  ])('responds 400 naming the field for %s', async (_description, field, body) => {
     const { postFeedback } = await startApi();
 
     const response = await postFeedback(body).expect(400);
@@ -83,7 +83,7 @@ describe('POST /feedback', () => {
     });
   });
 
-  test('answers 400 for a body that is not application/json', async () => {
+  test('responds 400 for a body that is not application/json', async () => {
     const { client } = await startApi();
 
     const response = await client.post('/feedback').type('text').send('Hello').expect(400);
@@ -91,7 +91,7 @@ describe('POST /feedback', () => {
     expect(response.body).toMatchObject({ field: 'body' });
   });
 
-  test('answers 413 above 512 KB', async () => {
+  test('responds 413 above 512 KB', async () => {
     const { postFeedback } = await startApi();
 
     await postFeedback(createFeedback({ logs: 'x'.repeat(512 * 1024) })).expect(413, {
@@ -102,7 +102,7 @@ describe('POST /feedback', () => {
 });
 
 describe('rate limit', () => {
-  test('answers 429 with Retry-After, whatever X-Forwarded-For claims', async () => {
+  test('responds 429 with Retry-After, whatever X-Forwarded-For claims', async () => {
     const { postFeedback } = await startApi({ RATE_LIMIT_MAX: '1' });
     await postFeedback(createFeedback()).expect(202);
 
@@ -121,7 +121,7 @@ describe('rate limit', () => {
   });
 });
 
-test('both routes answer 503 while the database is unreachable, and recover with it', async () => {
+test('both routes respond 503 while the database is unreachable, and recover with it', async () => {
   const proxy = await startTcpProxy(database.getUrl());
   const { client, postFeedback } = await startApi({}, proxy.url);
   const expectedBody = { code: 'database_unavailable', message: 'The database is unavailable; retry later' };
@@ -136,7 +136,7 @@ test('both routes answer 503 while the database is unreachable, and recover with
   await postFeedback(createFeedback()).expect(202);
 });
 
-test('stopping lets a request in progress commit and answer', async () => {
+test('stopping lets a request in progress commit and respond', async () => {
   const { postFeedback, stop } = await startApi();
   const lockHolder = new pg.Client(database.getUrl());
   await lockHolder.connect();
@@ -157,7 +157,7 @@ test('stopping lets a request in progress commit and answer', async () => {
   expect(await status).toBe(202);
 });
 
-test('an unknown route answers 404 as JSON', async () => {
+test('an unknown route responds 404 as JSON', async () => {
   const { client } = await startApi();
 
   await client.get('/feedback').expect(404).expect('Content-Type', /json/);

@@ -79,7 +79,7 @@ test('links from a message go to their platform, to Safari or nowhere', async ({
   ]);
 });
 
-test('the widget asks how a social app opens, and the answer survives a restart', async ({ app }) => {
+test('the widget asks how a social app opens, and the choice survives a restart', async ({ app }) => {
   await app.open({ scenarios: ['onboarded', 'instagramEntry', 'activePlan'] });
   await app.getByRole('button', 'Instagram').waitFor();
   await tapWidgetRow(app, 'Instagram');

@@ -1,7 +1,7 @@
 import type { FeedbackApi, FeedbackRequest } from '../../src/services/FeedbackApi';
 import type { FakeNetworkStatus } from './FakeNetworkStatus';
 
-/** `slow` never answers, so the request ends only when its signal aborts. */
+/** `slow` never responds, so the request ends only when its signal aborts. */
 type FakeResponse = 'ok' | 'slow' | 400 | 500;
 
 export interface FakeFeedbackApi extends FeedbackApi {

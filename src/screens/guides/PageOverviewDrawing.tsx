@@ -21,11 +21,11 @@ function PageThumbnail({ index, isChecked }: PageThumbnailProps): ReactElement {
           ? LINE_WIDTHS.map((width, row) => (
               <Rect key={row} x={12} y={18 + row * 14} width={width} height={4} rx={2} fill={COLORS.text} />
             ))
-          : Array.from({ length: 20 }, (_, icon) => (
+          : Array.from({ length: 20 }, (_, iconIndex) => (
               <Rect
-                key={icon}
-                x={9 + (icon % 4) * 15}
-                y={14 + Math.floor(icon / 4) * 15}
+                key={iconIndex}
+                x={9 + (iconIndex % 4) * 15}
+                y={14 + Math.floor(iconIndex / 4) * 15}
                 width={9}
                 height={9}
                 rx={3}

@@ -20,17 +20,17 @@ import { WallpaperButton } from './WallpaperButton';
 
 const dock = <Panel x={8} y={294} width={204} height={58} radius={28} />;
 
-const libraryFolders = Array.from({ length: 6 }, (_, folder) => (
+const libraryCategories = Array.from({ length: 6 }, (_, categoryIndex) => (
   <G
-    key={folder}
-    transform={`translate(${CONTENT_X + (folder % 2) * 100} ${86 + Math.floor(folder / 2) * 100})`}
+    key={categoryIndex}
+    transform={`translate(${CONTENT_X + (categoryIndex % 2) * 100} ${86 + Math.floor(categoryIndex / 2) * 100})`}
   >
     <Rect width={88} height={88} rx={20} fill={COLORS.input} />
-    {[0, 1, 2, 3].map(icon => (
+    {[0, 1, 2, 3].map(iconIndex => (
       <Rect
-        key={icon}
-        x={9 + (icon % 2) * 38}
-        y={9 + Math.floor(icon / 2) * 38}
+        key={iconIndex}
+        x={9 + (iconIndex % 2) * 38}
+        y={9 + Math.floor(iconIndex / 2) * 38}
         width={32}
         height={32}
         rx={9}
@@ -64,7 +64,7 @@ export const HOME_SCREEN_STEPS: GuideStep[] = [
     picture: (
       <PhoneDrawing>
         <Pill x={CONTENT_X} y={38} width={CONTENT_WIDTH} height={34} text="App Library" isHighlighted />
-        {libraryFolders}
+        {libraryCategories}
       </PhoneDrawing>
     ),
   },

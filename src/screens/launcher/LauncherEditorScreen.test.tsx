@@ -161,12 +161,12 @@ describe('Test', () => {
   test.each([
     ['Yes, it opened', 'Test Phone'],
     ['No, it didn’t', 'Phone needs setup'],
-  ])('asks after opening through Shortcuts, and stores "%s"', async (answer, expectedButton) => {
+  ])('asks after opening through Shortcuts, and stores "%s"', async (responseLabel, expectedButton) => {
     await openEditor();
 
     await press('Test Phone');
     expect(screen.getByText('Did Phone open?')).toBeOnTheScreen();
-    await press(answer);
+    await press(responseLabel);
 
     expect(screen.getByRole('button', { name: expectedButton })).toBeOnTheScreen();
   });

@@ -48,7 +48,7 @@ export function ProductOptions({
   );
 }
 
-/** Holds the options' space while the store answers. */
+/** Holds the options' space until the store responds. */
 export function ProductOptionsSkeleton(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label="Loading prices" style={styles.options}>
