@@ -17,8 +17,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { startFocus } from '../../store/focus/commands';
-import { selectDefaultFocusMinutes } from '../../store/focus/selectDefaultFocusMinutes';
-import { selectFocusMode } from '../../store/focus/selectors';
+import { selectDefaultFocusMinutes, selectFocusMode } from '../../store/focus/selectors';
 import { formatMinutes } from '../../utils/formatTime';
 import { FocusBlockingSummary } from './FocusBlockingSummary';
 

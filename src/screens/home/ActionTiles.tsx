@@ -11,8 +11,7 @@ import {
   selectBorrowSettings,
   selectRemainingBorrowCount,
 } from '../../store/borrow/selectors';
-import { selectDefaultFocusMinutes } from '../../store/focus/selectDefaultFocusMinutes';
-import { selectFocusStatus } from '../../store/focus/selectors';
+import { selectDefaultFocusMinutes, selectFocusStatus } from '../../store/focus/selectors';
 import { formatMinutes } from '../../utils/formatTime';
 import { ActionTile } from './ActionTile';
 

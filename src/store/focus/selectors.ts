@@ -9,8 +9,14 @@ import type { FocusSession, FocusSettings } from '../../types/focus';
 import { selectProtectionState } from '../rules/selectors';
 import type { RootState } from '../types';
 
+const FIRST_SESSION_MINUTES = 25;
+
 export const selectFocusSettings = (state: RootState): FocusSettings => state.focus.focusSettings;
 export const selectLatestSession = (state: RootState): FocusSession | null => state.focus.latestSession;
+
+export function selectDefaultFocusMinutes(state: RootState): number {
+  return selectLatestSession(state)?.plannedMinutes ?? FIRST_SESSION_MINUTES;
+}
 
 export function selectFocusMode(state: RootState, now: number): FocusMode {
   return getFocusMode(selectProtectionState(state), now);
